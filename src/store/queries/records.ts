@@ -1,0 +1,20 @@
+import type {Activity} from '../../domain/activity';
+import type {GoalTimeline} from '../../domain/goalTimeline';
+import type {AppStore} from '../AppStore';
+
+/** Returns the active and paused goals, oldest first. */
+export function listExistingTimelines(store: AppStore): GoalTimeline[] {
+  return store.getGoalTimelines().filter(({goal}) => goal.deletedAt === null);
+}
+
+export function requireGoalTimeline(store: AppStore, goalId: string): GoalTimeline {
+  const timeline = listExistingTimelines(store).find(({goal}) => goal.id === goalId);
+  if (!timeline) throw new Error(`goalId ${goalId} is unknown or deleted`);
+  return timeline;
+}
+
+export function requireActivity(store: AppStore, activityId: string): Activity {
+  const activity = store.getActivity(activityId);
+  if (!activity) throw new Error(`activityId ${activityId} is unknown or not loaded`);
+  return activity;
+}

@@ -1,0 +1,62 @@
+import chunk from 'lodash/chunk';
+import type {Database} from '../services/Database';
+import {ROW_CODECS, type RowCodec} from './rowCodecs';
+import {type Changes, type Records, TABLE_NAMES, type TableName} from './tables';
+import {runTransaction} from './transaction';
+
+// Keeps a statement far below SQLite's limit of 32,766 parameters.
+const MAX_ROWS_PER_STATEMENT = 200;
+
+function buildUpsertSql(tableName: TableName, columns: string[], rowCount: number): string {
+  const rowPlaceholders = `(${columns.map(() => '?').join()})`;
+  const assignments = columns
+    .filter(column => column !== 'id')
+    .map(column => `${column} = excluded.${column}`);
+  return `INSERT INTO ${tableName} (${columns.join()})
+    VALUES ${Array(rowCount).fill(rowPlaceholders).join()}
+    ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`;
+}
+
+async function upsertRecords<Name extends TableName>(
+  database: Database,
+  tableName: Name,
+  records: Records[Name][],
+): Promise<void> {
+  const codec: RowCodec<Name> = ROW_CODECS[tableName];
+  for (const batch of chunk(records, MAX_ROWS_PER_STATEMENT)) {
+    // The codec emits the keys of every row in the same order.
+    const rows = batch.map(record => codec.encode(record));
+    const sql = buildUpsertSql(tableName, Object.keys(rows[0] ?? {}), rows.length);
+    await database.execute(
+      sql,
+      rows.flatMap(row => Object.values(row)),
+    );
+  }
+}
+
+/** Removes the bytes of deleted rows from the database file and the write-ahead log. */
+async function purgeDeletedRows(database: Database): Promise<void> {
+  try {
+    await database.execute('VACUUM');
+    await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  } catch (error) {
+    // The deletion is committed, and secure_delete zeroes its pages at the next automatic checkpoint.
+    console.warn('Purge after clearAllTables failed', error);
+  }
+}
+
+export async function writeChanges(database: Database, changes: Changes): Promise<void> {
+  await runTransaction(database, async () => {
+    for (const tableName of [...TABLE_NAMES].reverse()) {
+      if (changes.clearAllTables) await database.execute(`DELETE FROM ${tableName}`);
+      for (const id of changes.remove?.[tableName] ?? []) {
+        await database.execute(`DELETE FROM ${tableName} WHERE id = ?`, [id]);
+      }
+    }
+    for (const tableName of TABLE_NAMES) {
+      const records = changes.put?.[tableName];
+      if (records) await upsertRecords(database, tableName, records);
+    }
+  });
+  if (changes.clearAllTables) await purgeDeletedRows(database);
+}
