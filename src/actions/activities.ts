@@ -1,0 +1,93 @@
+import {
+  type Activity,
+  type ActivityInput,
+  createManualActivity,
+  listInvalidActivityFields,
+  setActivityGoal,
+} from '../domain/activity';
+import {getLocalDate} from '../domain/localDate';
+import type {AppStore, Commit} from '../store/AppStore';
+import {listAssignableActivities} from '../store/queries/goals';
+import {requireActivity, requireGoalTimeline} from '../store/queries/records';
+import type {ActionContext} from './ActionContext';
+
+function assertGoalAssignable(store: AppStore, goalId: string | null): void {
+  if (goalId !== null) requireGoalTimeline(store, goalId);
+}
+
+function assertInputValid({store, clock}: ActionContext, input: ActivityInput, storedStartAt?: number): void {
+  const invalidFields = listInvalidActivityFields(input, clock.getNow(), storedStartAt);
+  if (invalidFields.length > 0)
+    throw new Error(`ActivityInput has invalid fields: ${invalidFields.join(', ')}`);
+  assertGoalAssignable(store, input.goalId);
+}
+
+function requireManualActivity(store: AppStore, activityId: string): Activity {
+  const activity = requireActivity(store, activityId);
+  if (activity.source !== 'manual') throw new Error(`activityId ${activityId} has source ${activity.source}`);
+  return activity;
+}
+
+/** The caller creates `activityId` once for each form, so that a repeated call stores one activity. */
+export function logActivity(
+  context: ActionContext,
+  activityId: string,
+  input: ActivityInput,
+): Promise<Commit> {
+  return context.store.commitChanges(() => {
+    assertInputValid(context, input);
+    return {put: {activities: [createManualActivity(activityId, input, context.clock.getNow())]}};
+  });
+}
+
+export function editActivity(
+  context: ActionContext,
+  activityId: string,
+  input: ActivityInput,
+): Promise<Commit> {
+  return context.store.commitChanges(() => {
+    const activity = requireManualActivity(context.store, activityId);
+    assertInputValid(context, input, activity.startAt);
+    return {put: {activities: [{...setActivityGoal(activity, input.goalId), ...input}]}};
+  });
+}
+
+export function editActivityNote(
+  {store}: ActionContext,
+  activityId: string,
+  note: string | null,
+): Promise<Commit> {
+  return store.commitChanges(() => ({put: {activities: [{...requireActivity(store, activityId), note}]}}));
+}
+
+export function reassignActivity(
+  {store}: ActionContext,
+  activityId: string,
+  goalId: string | null,
+): Promise<Commit> {
+  return store.commitChanges(() => {
+    assertGoalAssignable(store, goalId);
+    return {put: {activities: [setActivityGoal(requireActivity(store, activityId), goalId)]}};
+  });
+}
+
+/** Assigns this week's Unassigned activities that the goal accepts. */
+export function assignMatchingActivities({store, clock}: ActionContext, goalId: string): Promise<Commit> {
+  return store.commitChanges(() => {
+    const activities = listAssignableActivities(store, goalId, getLocalDate(clock.getNow()));
+    return {put: {activities: activities.map(activity => setActivityGoal(activity, goalId))}};
+  });
+}
+
+export function setActivityHidden(
+  {store}: ActionContext,
+  activityId: string,
+  hidden: boolean,
+): Promise<Commit> {
+  return store.commitChanges(() => ({put: {activities: [{...requireActivity(store, activityId), hidden}]}}));
+}
+
+/** Imported activities can only be hidden, because the next import would add a deleted one again. */
+export function deleteActivity({store}: ActionContext, activityId: string): Promise<Commit> {
+  return store.commitChanges(() => ({remove: {activities: [requireManualActivity(store, activityId).id]}}));
+}

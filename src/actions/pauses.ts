@@ -1,0 +1,100 @@
+import differenceBy from 'lodash/differenceBy';
+import {getLocalDate, type LocalDate} from '../domain/localDate';
+import {
+  createPauseInterval,
+  endCurrentPause,
+  mergePauseDates,
+  type PauseDates,
+  pauseDatesSchema,
+  type PauseInterval,
+} from '../domain/pauseInterval';
+import type {AppStore, Commit} from '../store/AppStore';
+import type {BreakOffer} from '../store/queries/breakOffer';
+import {requireGoalTimeline} from '../store/queries/records';
+import type {Changes} from '../store/tables';
+import type {ActionContext} from './ActionContext';
+import {updateSettings} from './settings';
+
+/** Replaces each goal's intervals with the merged result of `updateIntervals`. */
+function buildPauseChanges(
+  store: AppStore,
+  goalIds: string[],
+  updateIntervals: (intervals: PauseInterval[]) => PauseDates[],
+): Changes {
+  const timelines = goalIds.map(goalId => requireGoalTimeline(store, goalId));
+  const oldIntervals = timelines.flatMap(timeline => timeline.pauseIntervals);
+  const newIntervals = timelines.flatMap(({goal, pauseIntervals}) =>
+    mergePauseDates(updateIntervals(pauseIntervals)).map(dates => createPauseInterval(goal.id, dates)),
+  );
+  return {
+    remove: {pauseIntervals: differenceBy(oldIntervals, newIntervals, 'id').map(interval => interval.id)},
+    put: {pauseIntervals: differenceBy(newIntervals, oldIntervals, ({id, endDate}) => [id, endDate].join())},
+  };
+}
+
+export function addPauseInterval(
+  {store}: ActionContext,
+  goalIds: string[],
+  dates: PauseDates,
+): Promise<Commit> {
+  return store.commitChanges(() =>
+    buildPauseChanges(store, goalIds, intervals => [...intervals, pauseDatesSchema.parse(dates)]),
+  );
+}
+
+export function editPauseInterval(
+  {store}: ActionContext,
+  {id, goalId}: PauseInterval,
+  dates: PauseDates,
+): Promise<Commit> {
+  return store.commitChanges(() =>
+    buildPauseChanges(store, [goalId], intervals =>
+      intervals.map(interval => (interval.id === id ? pauseDatesSchema.parse(dates) : interval)),
+    ),
+  );
+}
+
+export function deletePauseInterval({store}: ActionContext, {id, goalId}: PauseInterval): Promise<Commit> {
+  return store.commitChanges(() =>
+    buildPauseChanges(store, [goalId], intervals => intervals.filter(interval => interval.id !== id)),
+  );
+}
+
+/** Pauses the goal from today, with no end date. */
+export function pauseGoal(context: ActionContext, goalId: string): Promise<Commit> {
+  return addPauseInterval(context, [goalId], {
+    startDate: getLocalDate(context.clock.getNow()),
+    endDate: null,
+  });
+}
+
+/** Ends each goal's current pause on `resumeDate`, which defaults to today. */
+export function resumeGoals(
+  {store, clock}: ActionContext,
+  goalIds: string[],
+  resumeDate?: LocalDate,
+): Promise<Commit> {
+  return store.commitChanges(() => {
+    const today = getLocalDate(clock.getNow());
+    return buildPauseChanges(store, goalIds, intervals =>
+      endCurrentPause(intervals, today, resumeDate ?? today),
+    );
+  });
+}
+
+export function acceptBreakOffer(
+  {store}: ActionContext,
+  {goalIds, startDate, endDate}: BreakOffer,
+): Promise<Commit> {
+  return store.commitChanges(() => {
+    const {remove, put} = buildPauseChanges(store, goalIds, intervals => [
+      ...intervals,
+      {startDate, endDate},
+    ]);
+    return {remove, put: {...put, settings: [{...store.getSettings(), breakOfferEndDate: endDate}]}};
+  });
+}
+
+export function declineBreakOffer(context: ActionContext, {endDate}: BreakOffer): Promise<Commit> {
+  return updateSettings(context, {breakOfferEndDate: endDate});
+}
