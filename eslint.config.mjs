@@ -12,7 +12,7 @@ const ALLOWED_IMPORTS = {
   domain: [],
   services: ['domain'],
   theme: ['domain'],
-  format: ['domain'],
+  format: ['domain', 'services'],
   platform: ['domain', 'services'],
   store: ['domain', 'services'],
   actions: ['domain', 'services', 'format', 'store'],
@@ -50,6 +50,7 @@ export default defineConfig(
     ],
     languageOptions: {parserOptions: {project: 'tsconfig.eslint.json'}},
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-confusing-void-expression': ['error', {ignoreArrowShorthand: true}],
@@ -87,6 +88,14 @@ export default defineConfig(
           globalObjects: ['global'],
         },
       ],
+    },
+  },
+  {
+    // React Navigation's types need type aliases and a global namespace.
+    files: ['src/navigation/routes.ts'],
+    rules: {
+      '@typescript-eslint/consistent-type-definitions': 'off',
+      '@typescript-eslint/no-namespace': 'off',
     },
   },
   {

@@ -5,11 +5,18 @@ import {
   listInvalidActivityFields,
   setActivityGoal,
 } from '../domain/activity';
+import {selectGoalId} from '../domain/assignment';
 import {getLocalDate} from '../domain/localDate';
 import type {AppStore, Commit} from '../store/AppStore';
 import {listAssignableActivities} from '../store/queries/goals';
 import {requireActivity, requireGoalTimeline} from '../store/queries/records';
+import {getContainingWeek, getWeekSummary} from '../store/queries/weeks';
 import type {ActionContext} from './ActionContext';
+
+export interface NewActivityInput extends Omit<ActivityInput, 'goalId'> {
+  /** Undefined selects a goal automatically. Null is the user's choice of Unassigned. */
+  goalId?: string | null;
+}
 
 function assertGoalAssignable(store: AppStore, goalId: string | null): void {
   if (goalId !== null) requireGoalTimeline(store, goalId);
@@ -17,8 +24,9 @@ function assertGoalAssignable(store: AppStore, goalId: string | null): void {
 
 function assertInputValid({store, clock}: ActionContext, input: ActivityInput, storedStartAt?: number): void {
   const invalidFields = listInvalidActivityFields(input, clock.getNow(), storedStartAt);
-  if (invalidFields.length > 0)
+  if (invalidFields.length > 0) {
     throw new Error(`ActivityInput has invalid fields: ${invalidFields.join(', ')}`);
+  }
   assertGoalAssignable(store, input.goalId);
 }
 
@@ -29,14 +37,21 @@ function requireManualActivity(store: AppStore, activityId: string): Activity {
 }
 
 /** The caller creates `activityId` once for each form, so that a repeated call stores one activity. */
-export function logActivity(
+export async function logActivity(
   context: ActionContext,
   activityId: string,
-  input: ActivityInput,
+  input: NewActivityInput,
 ): Promise<Commit> {
-  return context.store.commitChanges(() => {
-    assertInputValid(context, input);
-    return {put: {activities: [createManualActivity(activityId, input, context.clock.getNow())]}};
+  const {store, clock} = context;
+  const week = getContainingWeek(store, getLocalDate(input.startAt));
+  await store.loadActivitiesSince(week.startDate);
+  return store.commitChanges(() => {
+    if (store.getActivity(activityId)) return {};
+    const now = clock.getNow();
+    const {goalId = selectGoalId(input, getWeekSummary(store, week, getLocalDate(now)))} = input;
+    const activity = createManualActivity(activityId, {...input, goalId}, now);
+    assertInputValid(context, activity);
+    return {put: {activities: [activity]}};
   });
 }
 

@@ -99,6 +99,32 @@ describe('backUpData', () => {
   });
 });
 
+describe('a history of several pages', () => {
+  // Groups of seven share a startAt, so page boundaries fall inside a group.
+  const activities = Array.from({length: 2500}, (_, index) => {
+    const activity = buildActivity('2027-01-04 07:00', {id: String(index)});
+    return {...activity, startAt: activity.startAt + Math.floor(index / 7)};
+  });
+
+  test('is read whole and in order', async () => {
+    const {store} = await createContext({goals: [buildGoal()], activities});
+
+    expect((await store.readAllTables()).activities).toEqual(activities);
+  });
+
+  test('is restored with progress during the write', async () => {
+    const fractions: number[] = [];
+
+    await restoreBackup(
+      await createContext(),
+      buildSampleBackup({activities: activities.slice(0, 400)}),
+      fraction => fractions.push(fraction),
+    );
+
+    expect(fractions).toEqual([0, 0.45, 0.9, 1]);
+  });
+});
+
 describe('pickBackup', () => {
   test('returns null when the picker is cancelled', async () => {
     expect(await pickBackup(createFilesWithPick(null))).toBeNull();

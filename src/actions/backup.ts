@@ -8,11 +8,12 @@ import {countUtf8Bytes} from '../domain/utf8';
 import type {Clock} from '../services/Clock';
 import type {ReplaceableDatabaseFile} from '../services/Database';
 import type {Files, PickedFile, ShareStatus} from '../services/Files';
+import type {OnProgress} from '../store/OnProgress';
 import {openStore} from '../store/openStore';
 import type {ActionContext} from './ActionContext';
 import {parseBackup, serializeBackup} from './backupCodec';
 import type {FilesContext} from './FilesContext';
-import {type OnProgress, scaleProgress} from './progress';
+import {scaleProgress} from './progress';
 import {updateSettings} from './settings';
 
 /** `unrestorable` means that the user received a file with every row, which `pickBackup` would refuse. */
@@ -53,7 +54,10 @@ export async function backUpData(
   onProgress(0);
   const createdAt = clock.getNow();
   // The settings row does not exist until a setting is first saved.
-  const tables = {...(await store.readAllTables()), settings: [store.getSettings()]};
+  const tables = {
+    ...(await store.readAllTables(scaleProgress(onProgress, 0, 0.5))),
+    settings: [store.getSettings()],
+  };
   const text = await serializeBackup({createdAt, tables}, scaleProgress(onProgress, 0.5, 0.6));
   const validation = await validateBackup(
     countUtf8Bytes(text),
@@ -101,7 +105,10 @@ export async function restoreBackup(
   onProgress: OnProgress = noop,
 ): Promise<void> {
   onProgress(0);
-  await store.replaceAllTables(() => buildRestoredTables(backup, store.getSettings(), clock.getNow()));
+  await store.replaceAllTables(
+    () => buildRestoredTables(backup, store.getSettings(), clock.getNow()),
+    scaleProgress(onProgress, 0, 0.9),
+  );
   onProgress(1);
 }
 

@@ -17,8 +17,9 @@ import {
   parseBackupDocument,
 } from '../domain/backup/backupDocument';
 import {assertBackupIntegrity} from '../domain/backup/integrity';
+import type {OnProgress} from '../store/OnProgress';
 import {TABLE_NAMES} from '../store/tables';
-import {mapInBatches, type OnProgress} from './progress';
+import {mapInBatches} from './progress';
 
 async function encodeTable(
   tables: BackupTables,

@@ -6,8 +6,9 @@ import {calculateSessionCredit} from '../domain/score';
 import {getWeek, type Week} from '../domain/week';
 import {type CsvEntry, formatCsvFile, formatCsvLine} from '../format/activityCsv';
 import type {ShareStatus} from '../services/Files';
+import type {OnProgress} from '../store/OnProgress';
 import type {FilesContext} from './FilesContext';
-import {mapInBatches, type OnProgress, scaleProgress} from './progress';
+import {mapInBatches, scaleProgress} from './progress';
 
 function buildCsvEntry(
   activity: Activity,
@@ -26,7 +27,7 @@ export async function exportCsv(
   onProgress: OnProgress = noop,
 ): Promise<ShareStatus> {
   onProgress(0);
-  const {activities} = await store.readAllTables();
+  const {activities} = await store.readAllTables(scaleProgress(onProgress, 0, 0.5));
   const {weekStartDay} = store.getSettings();
   const timelinesByGoalId = new Map(store.getGoalTimelines().map(timeline => [timeline.goal.id, timeline]));
 
@@ -35,8 +36,9 @@ export async function exportCsv(
     activities.filter(activity => !activity.hidden),
     activity => {
       // Activities are sorted by startAt, so each week's boundaries are computed once.
-      if (!week || activity.startAt >= week.endMs)
+      if (!week || activity.startAt >= week.endMs) {
         week = getWeek(getLocalDate(activity.startAt), weekStartDay);
+      }
       return formatCsvLine(buildCsvEntry(activity, week, timelinesByGoalId));
     },
     scaleProgress(onProgress, 0.5, 1),

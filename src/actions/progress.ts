@@ -1,5 +1,4 @@
-/** Receives the completed share of an action, from 0 to 1. The values never decrease. */
-export type OnProgress = (fraction: number) => void;
+import type {OnProgress} from '../store/OnProgress';
 
 const BATCH_SIZE = 1000;
 
@@ -8,8 +7,8 @@ export function scaleProgress(onProgress: OnProgress, start: number, end: number
   return fraction => onProgress(start * (1 - fraction) + end * fraction);
 }
 
-// A resolved promise is not enough: rendering and touch events run only between macrotasks.
-function yieldToEventLoop(): Promise<void> {
+/** A resolved promise is not enough: rendering and touch events run only between macrotasks. */
+export function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
 

@@ -44,8 +44,8 @@ function getCurrentSchedule({store, clock}: ActionContext): number[] {
 export function createReminderSync(context: ReminderContext): ReminderSync {
   const {reminderScheduler} = context;
   const enqueueTask = createTaskQueue();
-  // A restored backup can set reminderOn without the prompt. Until the prompt has been shown, the system
-  // settings have no notification switch for the app.
+  // The phone's own backup can restore reminderOn without the prompt. Until the prompt has been shown, the
+  // system settings have no notification switch for the app.
   const requestPermissionOnce = once(reminderScheduler.requestPermission);
   // Null while the system's pending reminders are unknown: at launch, and after a failed replacement.
   let appliedSchedule: number[] | null = null;

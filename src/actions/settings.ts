@@ -13,7 +13,3 @@ export function completeOnboarding(context: ActionContext, weekStartDay: number)
 export function setWeekStartDay(context: ActionContext, weekStartDay: number): Promise<Commit> {
   return updateSettings(context, {weekStartDay});
 }
-
-export function deleteAllData({store}: ActionContext): Promise<void> {
-  return store.replaceAllTables(() => ({}));
-}

@@ -63,6 +63,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
 }
 
+export function getDayOfMonth(date: LocalDate): number {
+  return dayjs.utc(date).date();
+}
+
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getIsoWeekday(date: LocalDate): number {
   return dayjs.utc(date).isoWeekday();

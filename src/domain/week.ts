@@ -40,3 +40,7 @@ export function listWeekDates(week: Week): LocalDate[] {
 export function countRemainingDays(week: Week, today: LocalDate): number {
   return countDaysBetween(today, week.endDate);
 }
+
+export function containsDate(week: Week, date: LocalDate): boolean {
+  return week.startDate <= date && date < week.endDate;
+}

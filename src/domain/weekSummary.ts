@@ -96,3 +96,8 @@ export function findGoalProgress(summary: WeekSummary, goalId: string | null): G
 export function countRemainingSessions({targets, creditedSessionCount}: GoalProgress): number {
   return Math.max(0, targets.perWeek - creditedSessionCount);
 }
+
+/** True when goals existed but none counted, as opposed to a week without goals. */
+export function isPausedWeek({week, goalProgress, weekScore}: WeekSummary): boolean {
+  return weekScore === null && goalProgress.some(progress => existsInWeek(progress.goal, week));
+}

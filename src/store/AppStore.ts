@@ -3,6 +3,7 @@ import type {GoalTimeline} from '../domain/goalTimeline';
 import type {LocalDate, TimeRange} from '../domain/localDate';
 import type {Settings} from '../domain/settings';
 import type {Week} from '../domain/week';
+import type {OnProgress} from './OnProgress';
 import type {Changes, Tables} from './tables';
 
 export interface Commit {
@@ -32,14 +33,17 @@ export interface AppStore {
   /** In no particular order. Throws until `loadAllActivities` has resolved. */
   listAllActivities: () => Activity[];
 
+  /** No stored activity starts before this instant. Infinity when none has been stored. */
+  getEarliestStartAt: () => number;
   hasActivitiesLoadedSince: (date: LocalDate) => boolean;
   loadActivitiesSince: (date: LocalDate) => Promise<void>;
   loadAllActivities: () => Promise<void>;
 
   readLastManualActivity: () => Promise<Activity | undefined>;
-  readEarliestStartAt: () => Promise<number | null>;
+  /** The distinct `customLabel` values, most frequent first. */
+  readCustomLabels: () => Promise<string[]>;
   /** Every stored record, with activities oldest first. */
-  readAllTables: () => Promise<Tables>;
+  readAllTables: (onProgress?: OnProgress) => Promise<Tables>;
 
   /**
    * The only write path. Calls `buildChanges` once earlier commits have finished, writes its result in one
@@ -47,7 +51,7 @@ export interface AppStore {
    */
   commitChanges: (buildChanges: () => Omit<Changes, 'clearAllTables'>) => Promise<Commit>;
   /** Replaces every stored record in one transaction, with the guarantees of `commitChanges`. */
-  replaceAllTables: (buildTables: () => Partial<Tables>) => Promise<void>;
+  replaceAllTables: (buildTables: () => Partial<Tables>, onProgress?: OnProgress) => Promise<void>;
 
   close: () => Promise<void>;
 }

@@ -61,8 +61,9 @@ export function createMemoryTables(): MemoryTables {
         if (changes.clearAllTables) store.delTables();
         for (const tableName of TABLE_NAMES) {
           for (const id of changes.remove?.[tableName] ?? []) store.delRow(tableName, id);
-          for (const record of changes.put?.[tableName] ?? [])
+          for (const record of changes.put?.[tableName] ?? []) {
             store.setRow(tableName, record.id, createRow(record));
+          }
         }
       });
     },

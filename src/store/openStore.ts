@@ -1,3 +1,5 @@
+import minBy from 'lodash/minBy';
+import type {Activity} from '../domain/activity';
 import {addDays, getDayStartMs, getLocalDate} from '../domain/localDate';
 import type {Database, DatabaseFile} from '../services/Database';
 import type {AppStore} from './AppStore';
@@ -6,7 +8,13 @@ import {createMemoryTables} from './memoryTables';
 import {prepareDatabase} from './prepareDatabase';
 import {createRecordCache} from './recordCache';
 import {createSqlitePersister} from './sqlitePersister';
-import {selectActivities, selectEarliestStartAt, selectLastManualActivity, selectTables} from './sqlReads';
+import {
+  selectActivities,
+  selectAllTables,
+  selectCustomLabels,
+  selectEarliestStartAt,
+  selectLastManualActivity,
+} from './sqlReads';
 import type {Changes} from './tables';
 import {createTaskQueue} from './taskQueue';
 
@@ -15,6 +23,10 @@ export const RECENT_DAY_COUNT = 64;
 
 // Travel to the west can move the local date back.
 const TIME_ZONE_MARGIN_DAY_COUNT = 2;
+
+function findEarliestStartAt(activities: Activity[] | undefined): number {
+  return minBy(activities, 'startAt')?.startAt ?? Infinity;
+}
 
 async function loadStore(database: Database, now: number): Promise<AppStore> {
   let loadedSinceMs = getDayStartMs(
@@ -26,10 +38,12 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
   const cache = createRecordCache(memory);
   const persister = createSqlitePersister(memory.tinyBaseStore, database, loadedSinceMs);
   await persister.load();
+  let earliestStartAt = await selectEarliestStartAt(database);
 
   function assertLoadedSince(startMs: number): void {
-    if (startMs < loadedSinceMs)
+    if (startMs < loadedSinceMs) {
       throw new Error(`startMs ${startMs} is before loadedSinceMs ${loadedSinceMs}`);
+    }
   }
 
   function updateMemory(changes: Changes): void {
@@ -68,27 +82,30 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
       return memory.listRecords('activities');
     },
 
+    getEarliestStartAt: () => earliestStartAt,
     hasActivitiesLoadedSince: date => getDayStartMs(date) >= loadedSinceMs,
     loadActivitiesSince: date => enqueueTask(() => extendLoadedRange(getDayStartMs(date))),
     loadAllActivities: () => enqueueTask(() => extendLoadedRange(0)),
 
     // Reads share the queue with writes, because the one connection would expose uncommitted rows.
     readLastManualActivity: () => enqueueTask(() => selectLastManualActivity(database)),
-    readEarliestStartAt: () => enqueueTask(() => selectEarliestStartAt(database)),
-    readAllTables: () => enqueueTask(() => selectTables(database, 0)),
+    readCustomLabels: () => enqueueTask(() => selectCustomLabels(database)),
+    readAllTables: onProgress => enqueueTask(() => selectAllTables(database, onProgress)),
 
     commitChanges: buildChanges =>
       enqueueTask(async () => {
         const changes = buildChanges();
         const inverse = invertChanges(memory, changes);
         await persister.save(changes);
+        earliestStartAt = Math.min(earliestStartAt, findEarliestStartAt(changes.put?.activities));
         updateMemory(changes);
         return {inverse};
       }),
-    replaceAllTables: buildTables =>
+    replaceAllTables: (buildTables, onProgress) =>
       enqueueTask(async () => {
         const tables = buildTables();
-        await persister.save({clearAllTables: true, put: tables});
+        await persister.save({clearAllTables: true, put: tables}, onProgress);
+        earliestStartAt = findEarliestStartAt(tables.activities);
         const activities = tables.activities?.filter(activity => activity.startAt >= loadedSinceMs);
         updateMemory({clearAllTables: true, put: {...tables, activities}});
       }),

@@ -2,8 +2,11 @@ import {z} from 'zod';
 import type {Activity} from '../domain/activity';
 import type {TimeRange} from '../domain/localDate';
 import type {Database, SqlValue} from '../services/Database';
+import type {OnProgress} from './OnProgress';
 import {ROW_CODECS} from './rowCodecs';
 import type {Records, TableName, Tables} from './tables';
+
+const PAGE_ROW_COUNT = 1000;
 
 async function selectRecords<Name extends TableName>(
   database: Database,
@@ -16,7 +19,10 @@ async function selectRecords<Name extends TableName>(
 }
 
 export function selectActivities(database: Database, {startMs, endMs}: TimeRange): Promise<Activity[]> {
-  return selectRecords(database, 'activities', 'WHERE startAt >= ? AND startAt < ?', [startMs, endMs]);
+  return selectRecords(database, 'activities', 'WHERE startAt >= ? AND startAt < ? ORDER BY startAt', [
+    startMs,
+    endMs,
+  ]);
 }
 
 /** Reads every table, but only the activities that start at or after `activitiesSinceMs`. */
@@ -32,13 +38,41 @@ export async function selectTables(database: Database, activitiesSinceMs: number
   };
 }
 
+async function selectPageStartTimes(database: Database): Promise<number[]> {
+  const rows = await database.execute(
+    `SELECT startAt FROM (SELECT startAt, row_number() OVER (ORDER BY startAt) AS rowNumber FROM activities)
+    WHERE rowNumber % ${PAGE_ROW_COUNT} = 1 ORDER BY startAt`,
+  );
+  return rows.map(row => z.number().parse(row.startAt));
+}
+
+/** Reads activities in pages. The UI runs while each statement executes on SQLite's thread. */
+export async function selectAllTables(database: Database, onProgress?: OnProgress): Promise<Tables> {
+  const tables = await selectTables(database, Number.MAX_SAFE_INTEGER);
+  const startTimes = await selectPageStartTimes(database);
+  const pages: Activity[][] = [];
+  for (const [pageIndex, startMs] of startTimes.entries()) {
+    const endMs = startTimes[pageIndex + 1] ?? Number.MAX_SAFE_INTEGER;
+    pages.push(await selectActivities(database, {startMs, endMs}));
+    onProgress?.(pages.length / startTimes.length);
+  }
+  return {...tables, activities: pages.flat()};
+}
+
 export async function selectLastManualActivity(database: Database): Promise<Activity | undefined> {
   const clauses = "WHERE source = 'manual' ORDER BY createdAt DESC, rowid DESC LIMIT 1";
   const [activity] = await selectRecords(database, 'activities', clauses);
   return activity;
 }
 
-export async function selectEarliestStartAt(database: Database): Promise<number | null> {
+export async function selectEarliestStartAt(database: Database): Promise<number> {
   const [row] = await database.execute('SELECT min(startAt) AS startAt FROM activities');
-  return z.number().nullable().parse(row?.startAt);
+  return z.number().nullable().parse(row?.startAt) ?? Infinity;
+}
+
+export async function selectCustomLabels(database: Database): Promise<string[]> {
+  const rows = await database.execute(
+    'SELECT customLabel FROM activities WHERE customLabel IS NOT NULL GROUP BY customLabel ORDER BY count(*) DESC',
+  );
+  return rows.map(row => z.string().parse(row.customLabel));
 }

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import type {Database} from '../services/Database';
+import type {OnProgress} from './OnProgress';
 import {ROW_CODECS, type RowCodec} from './rowCodecs';
 import {type Changes, type Records, TABLE_NAMES, type TableName} from './tables';
 import {runTransaction} from './transaction';
@@ -21,9 +22,11 @@ async function upsertRecords<Name extends TableName>(
   database: Database,
   tableName: Name,
   records: Records[Name][],
+  onProgress?: OnProgress,
 ): Promise<void> {
   const codec: RowCodec<Name> = ROW_CODECS[tableName];
-  for (const batch of chunk(records, MAX_ROWS_PER_STATEMENT)) {
+  const batches = chunk(records, MAX_ROWS_PER_STATEMENT);
+  for (const [batchIndex, batch] of batches.entries()) {
     // The codec emits the keys of every row in the same order.
     const rows = batch.map(record => codec.encode(record));
     const sql = buildUpsertSql(tableName, Object.keys(rows[0] ?? {}), rows.length);
@@ -31,6 +34,7 @@ async function upsertRecords<Name extends TableName>(
       sql,
       rows.flatMap(row => Object.values(row)),
     );
+    onProgress?.((batchIndex + 1) / batches.length);
   }
 }
 
@@ -45,7 +49,11 @@ async function purgeDeletedRows(database: Database): Promise<void> {
   }
 }
 
-export async function writeChanges(database: Database, changes: Changes): Promise<void> {
+export async function writeChanges(
+  database: Database,
+  changes: Changes,
+  onProgress?: OnProgress,
+): Promise<void> {
   await runTransaction(database, async () => {
     for (const tableName of [...TABLE_NAMES].reverse()) {
       if (changes.clearAllTables) await database.execute(`DELETE FROM ${tableName}`);
@@ -55,7 +63,8 @@ export async function writeChanges(database: Database, changes: Changes): Promis
     }
     for (const tableName of TABLE_NAMES) {
       const records = changes.put?.[tableName];
-      if (records) await upsertRecords(database, tableName, records);
+      const onTableProgress = tableName === 'activities' ? onProgress : undefined;
+      if (records) await upsertRecords(database, tableName, records, onTableProgress);
     }
   });
   if (changes.clearAllTables) await purgeDeletedRows(database);

@@ -3,13 +3,14 @@ import {createCustomPersister} from 'tinybase/persisters';
 import type {Store} from 'tinybase/store';
 import type {Database} from '../services/Database';
 import {createTinyBaseTables} from './memoryTables';
+import type {OnProgress} from './OnProgress';
 import {selectTables} from './sqlReads';
 import {writeChanges} from './sqlWrites';
 import type {Changes} from './tables';
 
 interface SqlitePersister {
   load: () => Promise<void>;
-  save: (changes: Changes) => Promise<void>;
+  save: (changes: Changes, onProgress?: OnProgress) => Promise<void>;
   destroy: () => Promise<unknown>;
 }
 
@@ -23,13 +24,13 @@ export function createSqlitePersister(
   database: Database,
   activitiesSinceMs: number,
 ): SqlitePersister {
-  let pendingChanges: Changes = {};
+  let pendingSave: {changes: Changes; onProgress?: OnProgress} = {changes: {}};
   const ignoredErrors: unknown[] = [];
 
   const persister = createCustomPersister(
     store,
     async () => [createTinyBaseTables(await selectTables(database, activitiesSinceMs)), {}],
-    () => writeChanges(database, pendingChanges),
+    () => writeChanges(database, pendingSave.changes, pendingSave.onProgress),
     // No other process writes the database, so there is no change listener to add or remove.
     noop,
     noop,
@@ -45,10 +46,10 @@ export function createSqlitePersister(
       await persister.load();
       throwIgnoredError();
     },
-    async save(changes) {
-      pendingChanges = changes;
+    async save(changes, onProgress) {
+      pendingSave = {changes, onProgress};
       await persister.save();
-      pendingChanges = {};
+      pendingSave = {changes: {}};
       throwIgnoredError();
     },
     destroy: () => persister.destroy(),

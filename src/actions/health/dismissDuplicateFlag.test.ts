@@ -1,8 +1,8 @@
 import {buildActivity, buildGoal} from '../../../test/builders';
 import {buildImportedActivity} from '../../../test/healthBuilders';
 import {createTestContext, launchStore, loadWeekScore} from '../../../test/testContext';
+import {findDuplicatePairs} from '../../domain/health/duplicates';
 import {createWeek} from '../../domain/week';
-import {listWeekDuplicatePairs} from '../../store/queries/duplicates';
 import {dismissDuplicateFlag} from './dismissDuplicateFlag';
 
 const INITIAL_STATE = {
@@ -22,7 +22,7 @@ describe('dismissDuplicateFlag', () => {
     await dismissDuplicateFlag(context, 'manual', 'first');
 
     const {store} = await launchStore(context);
-    expect(listWeekDuplicatePairs(store, createWeek('2027-01-04'))).toMatchObject([
+    expect(findDuplicatePairs(store.getWeekActivities(createWeek('2027-01-04')))).toMatchObject([
       {healthActivity: {id: 'second'}},
     ]);
   });

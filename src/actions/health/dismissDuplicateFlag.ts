@@ -11,8 +11,9 @@ export function dismissDuplicateFlag(
 ): Promise<Commit> {
   return store.commitChanges(() => {
     const activity = requireActivity(store, manualActivityId);
-    if (activity.source !== 'manual')
+    if (activity.source !== 'manual') {
       throw new Error(`manualActivityId ${manualActivityId} has source ${activity.source}`);
+    }
     const distinctActivityIds = union(activity.distinctActivityIds, [healthActivityId]);
     return {put: {activities: [{...activity, distinctActivityIds}]}};
   });

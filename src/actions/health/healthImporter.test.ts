@@ -135,7 +135,7 @@ describe('importWorkouts', () => {
     [
       'a restore that keeps the import enabled',
       ({importer, store}) => {
-        importer.reset();
+        importer.resetImports();
         return store.replaceAllTables(() => ({settings: [{...DEFAULT_SETTINGS, healthImportEnabled: true}]}));
       },
     ],

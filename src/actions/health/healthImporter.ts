@@ -35,7 +35,7 @@ export interface HealthImporter {
   importOlderWorkouts: () => Promise<ImportCounts | null>;
   cancelOlderImport: () => void;
   /** Cancels both imports and clears the recovery samples. Call it just before `replaceAllTables`. */
-  reset: () => void;
+  resetImports: () => void;
 }
 
 export function createHealthImporter(context: HealthContext): HealthImporter {
@@ -115,6 +115,6 @@ export function createHealthImporter(context: HealthContext): HealthImporter {
     importWorkouts: () => startIfEnabled(routineImport.start),
     importOlderWorkouts: () => startIfEnabled(olderImport.start),
     cancelOlderImport: olderImport.cancel,
-    reset: resetImports,
+    resetImports,
   };
 }

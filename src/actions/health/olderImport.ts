@@ -3,6 +3,7 @@ import {countDaysBetween, DAYS_PER_WEEK, getLocalDate, type TimeRange} from '../
 import {addWeeks} from '../../domain/week';
 import {getContainingWeek} from '../../store/queries/weeks';
 import type {createTaskQueue} from '../../store/taskQueue';
+import {yieldToEventLoop} from '../progress';
 import type {ImportContext} from './ImportContext';
 import {buildImportedActivities, countAddedWorkouts, loadRelatedActivities} from './importedActivities';
 import type {ImportCounts} from './routineImport';
@@ -58,11 +59,6 @@ async function importRange(context: ImportContext, timeRange: TimeRange): Promis
     return {put: {activities}};
   });
   return {addedCount, skippedCount};
-}
-
-/** Lets React Native handle touches and render, which awaiting a promise alone does not. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
 }
 
 /**

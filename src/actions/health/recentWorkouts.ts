@@ -13,7 +13,7 @@ function subtractOverlap(epochMs: number): number {
 
 /** Returns the start of the latest imported activity before `beforeMs`, and loads history only that far. */
 async function findLatestImportedStartAt(store: AppStore, beforeMs: number): Promise<number | null> {
-  const earliestStartAt = (await store.readEarliestStartAt()) ?? beforeMs;
+  const earliestStartAt = store.getEarliestStartAt();
   let endMs = beforeMs;
   while (endMs > earliestStartAt) {
     const startMs = subtractOverlap(endMs);

@@ -8,8 +8,8 @@ import {
 } from '../../../test/healthTestContext';
 import {launchStore, loadWeekScore, loadWeekSummary} from '../../../test/testContext';
 import {parseLocalTime, setTimeZone} from '../../../test/time';
+import {findDuplicatePairs} from '../../domain/health/duplicates';
 import {createWeek} from '../../domain/week';
-import {listWeekDuplicatePairs} from '../../store/queries/duplicates';
 import {editActivityNote, logActivity, reassignActivity, setActivityHidden} from '../activities';
 
 const INITIAL_STATE = {now: '2027-01-06 08:00', goals: [buildGoal()]};
@@ -172,7 +172,7 @@ describe('duplicates', () => {
 
     await context.importer.importWorkouts();
 
-    expect(listWeekDuplicatePairs(context.store, createWeek('2027-01-04'))).toHaveLength(1);
+    expect(findDuplicatePairs(context.store.getWeekActivities(createWeek('2027-01-04')))).toHaveLength(1);
     expect(await loadWeekScore(context, '2027-01-04')).toBe(67);
   });
 
@@ -182,7 +182,7 @@ describe('duplicates', () => {
 
     await logActivity(context, 'manual', buildActivityInput('2027-01-04 07:45'));
 
-    expect(listWeekDuplicatePairs(context.store, createWeek('2027-01-04'))).toHaveLength(1);
+    expect(findDuplicatePairs(context.store.getWeekActivities(createWeek('2027-01-04')))).toHaveLength(1);
   });
 });
 

@@ -127,3 +127,7 @@ export function assessRecovery(samples: RecoverySamples, now: number): RecoveryA
     sleepMin: calculateLastNightSleepMin(samples.sleepIntervals, now),
   };
 }
+
+export function isRecoveryWellBelowUsual(recovery: RecoveryAssessment | null): boolean {
+  return recovery?.hrv?.deviation === 'large' || recovery?.restingHr?.deviation === 'large';
+}

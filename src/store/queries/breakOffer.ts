@@ -10,6 +10,8 @@ const MIN_INACTIVE_WEEK_COUNT = 2;
 // Inactive weeks that ended earlier than this are not offered.
 const SEARCH_WEEK_COUNT = 4;
 
+const LOAD_STEP_WEEK_COUNT = 52;
+
 /** Consecutive inactive weeks that can be marked as a pause of `goalIds`. `endDate` is exclusive. */
 export interface BreakOffer {
   goalIds: string[];
@@ -18,9 +20,14 @@ export interface BreakOffer {
   weekCount: number;
 }
 
+interface BreakOfferSearch {
+  offer?: BreakOffer;
+  /** Set when the inactive weeks reach beyond the loaded range. Load since this date and search again. */
+  requiredSinceDate?: LocalDate;
+}
+
 /** An inactive week has no credited session, although a goal that still exists was active on all seven days. */
-async function isWeekInactive(store: AppStore, week: Week, today: LocalDate): Promise<boolean> {
-  await store.loadActivitiesSince(week.startDate);
+function isWeekInactive(store: AppStore, week: Week, today: LocalDate): boolean {
   const {goalProgress} = getWeekSummary(store, week, today);
   return (
     goalProgress.every(progress => progress.creditedSessionCount === 0) &&
@@ -29,23 +36,28 @@ async function isWeekInactive(store: AppStore, week: Week, today: LocalDate): Pr
 }
 
 /** Finds the latest inactive weeks, unless the user has answered an offer for any of them. */
-export async function findBreakOffer(store: AppStore, today: LocalDate): Promise<BreakOffer | null> {
-  const {breakOfferEndDate} = store.getSettings();
-  const endedWeeks = listWeeks(addWeeks(getContainingWeek(store, today), -1), SEARCH_WEEK_COUNT);
+export function searchBreakOffer(store: AppStore, today: LocalDate): BreakOfferSearch {
+  const {breakOfferEndDate, healthConnected, lastImportAt} = store.getSettings();
+  const currentWeek = getContainingWeek(store, today);
+  // Until this week's first import, the ended weeks may have workouts that are not stored yet.
+  if (healthConnected && (lastImportAt ?? 0) < currentWeek.startMs) return {};
 
-  for (const lastWeek of endedWeeks.reverse()) {
+  for (const lastWeek of listWeeks(addWeeks(currentWeek, -1), SEARCH_WEEK_COUNT).reverse()) {
     let weekCount = 0;
     let week = lastWeek;
-    while (await isWeekInactive(store, week, today)) {
-      if (breakOfferEndDate !== null && week.startDate < breakOfferEndDate) return null;
+    while (isWeekInactive(store, week, today)) {
+      if (breakOfferEndDate !== null && week.startDate < breakOfferEndDate) return {};
       weekCount += 1;
       week = addWeeks(week, -1);
+      if (!store.hasActivitiesLoadedSince(week.startDate)) {
+        return {requiredSinceDate: addWeeks(week, -LOAD_STEP_WEEK_COUNT).startDate};
+      }
     }
     if (weekCount >= MIN_INACTIVE_WEEK_COUNT) {
       const timelines = listExistingTimelines(store).filter(({goal}) => goal.createdAt < lastWeek.endMs);
       const goalIds = timelines.map(({goal}) => goal.id);
-      return {goalIds, startDate: week.endDate, endDate: lastWeek.endDate, weekCount};
+      return {offer: {goalIds, startDate: week.endDate, endDate: lastWeek.endDate, weekCount}};
     }
   }
-  return null;
+  return {};
 }

@@ -3,42 +3,41 @@ import {buildImportedActivity, GARMIN_SOURCE, STRAVA_SOURCE} from '../../../test
 import {createTestContext} from '../../../test/testContext';
 import type {Activity} from '../../domain/activity';
 import {addDays} from '../../domain/localDate';
-import {createWeek} from '../../domain/week';
-import {DUPLICATE_MARGIN_DAY_COUNT, listActivityCopies, listWeekDuplicatePairs} from './duplicates';
+import {DUPLICATE_MARGIN_DAY_COUNT, findDuplicatePair, listActivityCopies} from './duplicates';
 
 async function createStore(activities: Activity[], now = '2027-01-20 12:00') {
   return (await createTestContext({now, goals: [buildGoal()], activities})).store;
 }
 
-describe('listWeekDuplicatePairs', () => {
-  test.each(['2027-01-04', '2027-01-11'])(
-    'lists a pair across the boundary in the week of %s',
-    async startDate => {
-      const healthActivity = buildImportedActivity('2027-01-10 23:15');
-      const manualActivity = buildActivity('2027-01-11 00:05');
+describe('findDuplicatePair', () => {
+  const healthActivity = buildImportedActivity('2027-01-10 23:15');
+  const manualActivity = buildActivity('2027-01-11 00:05');
+
+  test.each([healthActivity, manualActivity])(
+    'finds a pair across a week boundary from its $source activity',
+    async activity => {
       const store = await createStore([healthActivity, manualActivity]);
 
-      expect(listWeekDuplicatePairs(store, createWeek(startDate))).toEqual([
-        {manualActivity, healthActivity},
-      ]);
+      expect(findDuplicatePair(store, activity)).toEqual({manualActivity, healthActivity});
     },
   );
 
-  test('omits a pair on the day before the week', async () => {
-    const store = await createStore([
-      buildImportedActivity('2027-01-10 22:00'),
-      buildActivity('2027-01-10 22:00'),
-    ]);
+  test('ignores a nearby pair that does not involve the activity', async () => {
+    const unrelatedActivity = buildActivity('2027-01-11 07:00');
+    const store = await createStore([healthActivity, manualActivity, unrelatedActivity]);
 
-    expect(listWeekDuplicatePairs(store, createWeek('2027-01-11'))).toEqual([]);
+    expect(findDuplicatePair(store, unrelatedActivity)).toBeUndefined();
   });
 
   test('reads no further back than the margin after a 23-hour day', async () => {
-    const activities = [buildImportedActivity('2027-03-14 23:15'), buildActivity('2027-03-15 00:05')];
-    const store = await createStore(activities, '2028-01-01 12:00');
+    const activity = buildActivity('2027-03-15 00:05');
+    const store = await createStore(
+      [buildImportedActivity('2027-03-14 23:15'), activity],
+      '2028-01-01 12:00',
+    );
     await store.loadActivitiesSince(addDays('2027-03-15', -DUPLICATE_MARGIN_DAY_COUNT));
 
-    expect(listWeekDuplicatePairs(store, createWeek('2027-03-15'))).toHaveLength(1);
+    expect(findDuplicatePair(store, activity)?.manualActivity).toEqual(activity);
   });
 });
 

@@ -5,28 +5,27 @@ import {
   findDuplicatePairs,
   getDuplicateSearchRange,
 } from '../../domain/health/duplicates';
-import type {Week} from '../../domain/week';
 import type {AppStore} from '../AppStore';
 
 /**
- * The number of days that must be loaded before the week or the activity's date. The search covers 24 hours,
- * which reach into a second date after a day that daylight saving time shortens.
+ * The number of days that must be loaded before an activity's date. The search covers 24 hours, which reach
+ * into a second date after a day that daylight saving time shortens.
  */
 export const DUPLICATE_MARGIN_DAY_COUNT = 2;
 
-/** Returns the possible duplicates of which at least one activity starts in `week`. */
-export function listWeekDuplicatePairs(store: AppStore, week: Week): DuplicatePair[] {
-  const pairs = findDuplicatePairs(store.listActivities(getDuplicateSearchRange(week)));
-  return pairs.filter(({manualActivity, healthActivity}) =>
-    [manualActivity, healthActivity].some(({startAt}) => startAt >= week.startMs && startAt < week.endMs),
-  );
+function listNearbyActivities(store: AppStore, {startAt}: Activity): Activity[] {
+  return store.listActivities(getDuplicateSearchRange({startMs: startAt, endMs: startAt}));
+}
+
+/** Returns the first possible duplicate that involves `activity`. */
+export function findDuplicatePair(store: AppStore, activity: Activity): DuplicatePair | undefined {
+  const candidates = listNearbyActivities(store, activity).filter(({source}) => source !== activity.source);
+  return findDuplicatePairs([activity, ...candidates])[0];
 }
 
 /** Returns the other apps' records of the same workout, hidden or not, oldest first. */
 export function listActivityCopies(store: AppStore, activity: Activity): Activity[] {
-  return store
-    .listActivities(getDuplicateSearchRange({startMs: activity.startAt, endMs: activity.startAt}))
-    .filter(
-      candidate => candidate.id !== activity.id && getOriginalId(candidate) === getOriginalId(activity),
-    );
+  return listNearbyActivities(store, activity).filter(
+    candidate => candidate.id !== activity.id && getOriginalId(candidate) === getOriginalId(activity),
+  );
 }

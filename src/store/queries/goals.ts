@@ -1,13 +1,14 @@
 import type {Activity} from '../../domain/activity';
 import {acceptsActivity} from '../../domain/assignment';
 import type {LocalDate} from '../../domain/localDate';
-import {listWeeks, type Week} from '../../domain/week';
+import {calculateWeekScore} from '../../domain/score';
+import type {Week} from '../../domain/week';
 import {findGoalProgress, type GoalProgress} from '../../domain/weekSummary';
 import type {AppStore} from '../AppStore';
 import {requireGoalTimeline} from './records';
-import {getContainingWeek, getCurrentWeekSummary, getWeekSummary} from './weeks';
+import {getCurrentWeekSummary, listRecentWeekSummaries} from './weeks';
 
-export const GOAL_CHART_WEEK_COUNT = 8;
+const GOAL_CHART_WEEK_COUNT = 8;
 
 export interface GoalWeek {
   week: Week;
@@ -21,9 +22,9 @@ export function listCurrentGoalProgress(store: AppStore, today: LocalDate): Goal
 
 /** Returns the goal's recent weeks, ending with the current one. */
 export function listRecentGoalWeeks(store: AppStore, goalId: string, today: LocalDate): GoalWeek[] {
-  return listWeeks(getContainingWeek(store, today), GOAL_CHART_WEEK_COUNT).flatMap(week => {
-    const progress = findGoalProgress(getWeekSummary(store, week, today), goalId);
-    return progress ? [{week, progress}] : [];
+  return listRecentWeekSummaries(store, GOAL_CHART_WEEK_COUNT, today).flatMap(summary => {
+    const progress = findGoalProgress(summary, goalId);
+    return progress ? [{week: summary.week, progress}] : [];
   });
 }
 
@@ -38,4 +39,18 @@ export function listAssignableActivities(store: AppStore, goalId: string, today:
 /** Includes hidden activities. Requires `loadAllActivities`. */
 export function listGoalActivities(store: AppStore, goalId: string): Activity[] {
   return store.listAllActivities().filter(activity => activity.goalId === goalId);
+}
+
+/**
+ * Returns this week's score after a mid-week resume of `goalIds`, or null when resuming would not lower it.
+ * A week without a score is lowered by any score below 100.
+ */
+export function findLoweredResumeScore(store: AppStore, goalIds: string[], today: LocalDate): number | null {
+  const {week, goalProgress, weekScore} = getCurrentWeekSummary(store, today);
+  const countedGoals = goalProgress.filter(
+    progress => progress.isEligible || goalIds.includes(progress.goal.id),
+  );
+  const resumedScore = calculateWeekScore(countedGoals.map(progress => progress.goalScore));
+  const isLowered = resumedScore !== null && resumedScore < (weekScore ?? 100);
+  return isLowered && today !== week.startDate ? resumedScore : null;
 }

@@ -1,7 +1,7 @@
 import type {Activity} from '../../domain/activity';
 import type {GoalTimeline} from '../../domain/goalTimeline';
 import type {LocalDate} from '../../domain/localDate';
-import {getWeek, type Week} from '../../domain/week';
+import {getWeek, listWeeks, type Week} from '../../domain/week';
 import {summarizeWeek, type WeekSummary} from '../../domain/weekSummary';
 import type {AppStore} from '../AppStore';
 
@@ -30,4 +30,16 @@ export function getWeekSummary(store: AppStore, week: Week, today: LocalDate): W
 
 export function getCurrentWeekSummary(store: AppStore, today: LocalDate): WeekSummary {
   return getWeekSummary(store, getContainingWeek(store, today), today);
+}
+
+/** Returns the summaries of the `weekCount` weeks that end with the current week, oldest first. */
+export function listRecentWeekSummaries(store: AppStore, weekCount: number, today: LocalDate): WeekSummary[] {
+  return listWeeks(getContainingWeek(store, today), weekCount).map(week =>
+    getWeekSummary(store, week, today),
+  );
+}
+
+/** Returns the summaries of the `weekCount` weeks before the current week, oldest first. */
+export function listEndedWeekSummaries(store: AppStore, weekCount: number, today: LocalDate): WeekSummary[] {
+  return listRecentWeekSummaries(store, weekCount + 1, today).slice(0, -1);
 }

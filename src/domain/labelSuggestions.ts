@@ -1,0 +1,16 @@
+import differenceBy from 'lodash/differenceBy';
+import uniqBy from 'lodash/uniqBy';
+import {ACTIVITY_TYPES, normalizeLabel} from './activityType';
+import {listWorkoutLabels} from './health/workoutKind';
+
+const MAX_SUGGESTION_COUNT = 4;
+const COMMON_WORKOUT_LABELS = ['Swimming', 'Yoga', 'Tennis', 'Hiking'];
+
+/** Suggests the user's own labels first, then Health's, so that a custom type matches imported workouts. */
+export function suggestLabels(typedText: string, usedLabels: string[], excludedLabels: string[]): string[] {
+  const searchText = normalizeLabel(typedText);
+  const labels = uniqBy([...usedLabels, ...COMMON_WORKOUT_LABELS, ...listWorkoutLabels()], normalizeLabel);
+  return differenceBy(labels, [...ACTIVITY_TYPES, ...excludedLabels], normalizeLabel)
+    .filter(label => normalizeLabel(label).includes(searchText))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
