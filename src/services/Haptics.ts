@@ -1,0 +1,5 @@
+export type HapticFeedback = 'save' | 'goalMet';
+
+export interface Haptics {
+  playFeedback: (feedback: HapticFeedback) => void;
+}
