@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import type {Activity} from '../domain/activity';
 import {MS_PER_MINUTE} from '../domain/localDate';
-import {roundHalfUp} from '../domain/score';
 import {BYTE_ORDER_MARK} from '../domain/utf8';
+import {formatCredit} from './numberText';
 
 /** `goalName` and `credit` are null for an Unassigned activity. */
 export interface CsvEntry {
@@ -42,7 +42,7 @@ export function formatCsvLine({activity, goalName, credit}: CsvEntry): string {
     activity.customLabel,
     activity.durationMin,
     goalName,
-    credit === null ? null : (roundHalfUp(credit * 100) / 100).toFixed(2),
+    credit === null ? null : formatCredit(credit),
     activity.source,
     activity.note,
   ]);

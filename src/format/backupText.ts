@@ -1,6 +1,11 @@
 import truncate from 'lodash/truncate';
 import {type BackupTableName, MAX_BACKUP_MEGABYTES} from '../domain/backup/backup';
 import type {BackupProblem, RowLocation} from '../domain/backup/backupProblem';
+import type {DataSummary} from '../domain/backup/dataSummary';
+import {addDays, getLocalDate, type LocalDate} from '../domain/localDate';
+import {formatActivityCount} from './activityText';
+import type {DateFormats} from './dateFormats';
+import {formatCount} from './numberText';
 
 const MAX_VALUE_LENGTH = 40;
 
@@ -54,4 +59,15 @@ export function formatBackupProblem(problem: BackupProblem): string {
         `has a value that isn't allowed (“${problem.column}” is ${formatValue(problem.value)})`,
       );
   }
+}
+
+export function formatDataSummary(
+  {goalCount, activityCount, firstStartAt, lastStartAt}: DataSummary,
+  today: LocalDate,
+  dateFormats: DateFormats,
+): string {
+  const counts = `${formatCount(goalCount, 'goal')} and ${formatActivityCount(activityCount)}`;
+  if (firstStartAt === null || lastStartAt === null) return counts;
+  const range = {startDate: getLocalDate(firstStartAt), endDate: addDays(getLocalDate(lastStartAt), 1)};
+  return `${counts} (${dateFormats.formatDateRange(range, today)})`;
 }

@@ -1,0 +1,6 @@
+import {useColorScheme} from 'react-native';
+import {type Colors, DARK_COLORS, LIGHT_COLORS} from '../theme/colors';
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
