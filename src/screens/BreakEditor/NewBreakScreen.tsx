@@ -1,0 +1,74 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import xor from 'lodash/xor';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {addPauseInterval} from '../../actions/pauses';
+import {Chip} from '../../components/Chip';
+import {FieldError} from '../../components/FieldError';
+import {FormSheet} from '../../components/FormSheet';
+import {Section} from '../../components/Section';
+import {getPrimaryKind} from '../../domain/goal';
+import type {PauseDates} from '../../domain/pauseInterval';
+import {useAppContext} from '../../hooks/useAppContext';
+import {useDraft} from '../../hooks/useDraft';
+import {useQuery} from '../../hooks/useQuery';
+import {useToday} from '../../hooks/useToday';
+import {useWriteFeedback} from '../../hooks/useWriteFeedback';
+import {listExistingTimelines} from '../../store/queries/records';
+import {LAYOUT_STYLES} from '../../theme/layout';
+import {BreakDateFields, getBreakDateErrors} from './BreakDateFields';
+
+/** Without `goalId`, every goal starts selected. */
+export function NewBreakScreen({route}: StaticScreenProps<{goalId?: string}>): ReactNode {
+  const {goalId} = route.params;
+  const context = useAppContext();
+  const today = useToday();
+  const {reportCommit} = useWriteFeedback();
+  const goals = useQuery(store => listExistingTimelines(store).map(({goal}) => goal));
+  const allGoalIds = goals.map(goal => goal.id);
+  const {draft, isDirty, updateDraft} = useDraft<PauseDates & {goalIds: string[]}>({
+    goalIds: goalId ? [goalId] : allGoalIds,
+    startDate: today,
+    endDate: null,
+  });
+  const {goalIds, ...dates} = draft;
+  const areAllSelected = goalIds.length === goals.length;
+  const goalErrors = goalIds.length === 0 ? {goalIds: 'Choose at least one goal.'} : {};
+
+  async function handleSave(): Promise<void> {
+    reportCommit(await addPauseInterval(context, goalIds, dates), 'Break saved');
+  }
+
+  return (
+    <FormSheet isDirty={isDirty} errors={{...goalErrors, ...getBreakDateErrors(dates)}} onSave={handleSave}>
+      {errors => (
+        <>
+          <Section title="Goals to pause">
+            <FieldError message={errors.goalIds} />
+            <View style={LAYOUT_STYLES.wrap}>
+              {goals.length > 1 && (
+                <Chip
+                  role="checkbox"
+                  title="All goals"
+                  isSelected={areAllSelected}
+                  onPress={() => updateDraft({goalIds: areAllSelected ? [] : allGoalIds})}
+                />
+              )}
+              {goals.map(goal => (
+                <Chip
+                  key={goal.id}
+                  role="checkbox"
+                  title={goal.name}
+                  activityType={getPrimaryKind(goal).type}
+                  isSelected={goalIds.includes(goal.id)}
+                  onPress={() => updateDraft({goalIds: xor(goalIds, [goal.id])})}
+                />
+              ))}
+            </View>
+          </Section>
+          <BreakDateFields dates={dates} error={errors.dates} onChange={updateDraft} />
+        </>
+      )}
+    </FormSheet>
+  );
+}
