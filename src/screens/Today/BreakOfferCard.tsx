@@ -1,0 +1,47 @@
+import {memo, type ReactNode} from 'react';
+import {acceptBreakOffer, declineBreakOffer} from '../../actions/pauses';
+import {AppText} from '../../components/AppText';
+import {Button, ButtonRow} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {useActivitiesSince} from '../../hooks/useActivitiesSince';
+import {useAppContext} from '../../hooks/useAppContext';
+import {useDateFormats} from '../../hooks/useDateFormats';
+import {useHealthState} from '../../hooks/useHealthState';
+import {useQuery} from '../../hooks/useQuery';
+import {useToday} from '../../hooks/useToday';
+import {useWriteFeedback} from '../../hooks/useWriteFeedback';
+import {searchBreakOffer} from '../../store/queries/breakOffer';
+
+export const BreakOfferCard = memo(function BreakOfferCard(): ReactNode {
+  const context = useAppContext();
+  const today = useToday();
+  const {formatDateRange} = useDateFormats();
+  const {reportWrite, reportUndoableWrite} = useWriteFeedback();
+  const isImporting = useHealthState('isImporting');
+  const {offer, requiredSinceDate} = useQuery(searchBreakOffer);
+  useActivitiesSince(requiredSinceDate ?? today);
+
+  if (!offer || isImporting) return null;
+  return (
+    <Card>
+      <AppText role="heading" variant="headline">
+        Welcome back
+      </AppText>
+      <AppText variant="subhead" color="secondaryText">
+        Were those {offer.weekCount} weeks ({formatDateRange(offer, today)}) a break? Marking them leaves them
+        out of your scores.
+      </AppText>
+      <ButtonRow>
+        <Button
+          title="Mark as a break"
+          onPress={() => void reportUndoableWrite(acceptBreakOffer(context, offer), 'Break saved')}
+        />
+        <Button
+          variant="plain"
+          title="No thanks"
+          onPress={() => void reportWrite(declineBreakOffer(context, offer))}
+        />
+      </ButtonRow>
+    </Card>
+  );
+});

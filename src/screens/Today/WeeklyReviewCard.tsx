@@ -1,0 +1,94 @@
+import {useNavigation} from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {editGoal} from '../../actions/goals';
+import {dismissSuggestion, dismissWeeklyReview} from '../../actions/guidance';
+import {AppText} from '../../components/AppText';
+import {Button, ButtonRow} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Touchable} from '../../components/Touchable';
+import {type FrequencySuggestion, SUGGESTION_WEEK_COUNT} from '../../domain/weeklyReview';
+import {formatCount, formatTotalDuration} from '../../format/numberText';
+import {useAppContext} from '../../hooks/useAppContext';
+import {useQuery} from '../../hooks/useQuery';
+import {useWriteFeedback} from '../../hooks/useWriteFeedback';
+import {findWeeklyReview} from '../../store/queries/today';
+import {MIN_TARGET_SIZE, SPACING} from '../../theme/layout';
+
+function Suggestion({goal, perWeek}: FrequencySuggestion): ReactNode {
+  const context = useAppContext();
+  const {reportWrite, reportUndoableWrite} = useWriteFeedback();
+  const text =
+    perWeek < goal.perWeek
+      ? `Going by your last ${SUGGESTION_WEEK_COUNT} weeks, ${goal.name} may fit better at ${perWeek} a week.`
+      : `You went beyond your ${goal.name} goal in each of the last ${SUGGESTION_WEEK_COUNT} weeks. Ready for ${perWeek} a week?`;
+
+  function handleApply(): void {
+    void reportUndoableWrite(editGoal(context, goal.id, {perWeek}), `${goal.name} is now ${perWeek} a week`);
+  }
+
+  return (
+    <>
+      <AppText variant="subhead">{text}</AppText>
+      <ButtonRow>
+        <Button
+          title={`Make it ${perWeek}`}
+          label={`Make it ${perWeek} a week for ${goal.name}`}
+          onPress={handleApply}
+        />
+        <Button
+          variant="plain"
+          title={`Keep ${goal.perWeek}`}
+          label={`Keep ${goal.perWeek} a week for ${goal.name}`}
+          onPress={() => void reportWrite(dismissSuggestion(context, goal.id))}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+export const WeeklyReviewCard = memo(function WeeklyReviewCard(): ReactNode {
+  const navigation = useNavigation();
+  const context = useAppContext();
+  const {reportWrite} = useWriteFeedback();
+  const review = useQuery(findWeeklyReview);
+  if (!review) return null;
+
+  const title = `Last week’s score: ${review.weekScore}`;
+  const totals = `${formatCount(review.activityCount, 'session')}, ${formatTotalDuration(review.totalMinutes)}`;
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Touchable
+          label={`${title}, ${totals}`}
+          accessibilityHint="Explains the score"
+          onPress={() => navigation.navigate('ScoreExplanation', {weekStart: review.week.startDate})}
+          style={styles.summary}
+        >
+          <AppText variant="headline">{title}</AppText>
+          <AppText variant="subhead" color="secondaryText">
+            {totals}
+          </AppText>
+        </Touchable>
+        <Touchable
+          label="Dismiss weekly review"
+          onPress={() => void reportWrite(dismissWeeklyReview(context))}
+          style={styles.dismissButton}
+        >
+          <Icon glyph={X} color="secondaryText" />
+        </Touchable>
+      </View>
+      {review.suggestions.map(suggestion => (
+        <Suggestion key={suggestion.goal.id} {...suggestion} />
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'flex-start'},
+  summary: {flex: 1, gap: SPACING.xxs},
+  dismissButton: {width: MIN_TARGET_SIZE, alignItems: 'flex-end'},
+});
