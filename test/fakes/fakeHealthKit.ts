@@ -47,8 +47,9 @@ const LOCKED_DEVICE_ERROR = {
 
 /** The native parser yields nil for a date without milliseconds, which the fake turns into an exception. */
 function parseOptionDate(date = ''): number {
-  if (!/:\d\d\.\d{3}(Z|[+-]\d{4})$/.test(date))
+  if (!/:\d\d\.\d{3}(Z|[+-]\d{4})$/.test(date)) {
     throw new Error(`Option date "${date}" has an invalid format`);
+  }
   return Date.parse(date);
 }
 

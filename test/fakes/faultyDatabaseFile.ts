@@ -1,6 +1,6 @@
-import type {DatabaseFile} from '../../src/services/Database';
+import type {ReplaceableDatabaseFile} from '../../src/services/Database';
 
-export interface FaultyDatabaseFile extends DatabaseFile {
+export interface FaultyDatabaseFile extends ReplaceableDatabaseFile {
   /** Rejects, without running it, each statement for which `shouldFail` returns true. */
   failStatements: (shouldFail: (sql: string) => boolean) => void;
   failWrites: () => void;
@@ -9,7 +9,7 @@ export interface FaultyDatabaseFile extends DatabaseFile {
 }
 
 /** Adds fault injection to a real database file. */
-export function createFaultyDatabaseFile(databaseFile: DatabaseFile): FaultyDatabaseFile {
+export function createFaultyDatabaseFile(databaseFile: ReplaceableDatabaseFile): FaultyDatabaseFile {
   let failurePredicate: ((sql: string) => boolean) | undefined;
 
   function failStatements(shouldFail: typeof failurePredicate): void {

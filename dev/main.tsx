@@ -1,0 +1,43 @@
+import '@fontsource-variable/inter/index.css';
+import {type ReactNode, useState} from 'react';
+import {flushSync} from 'react-dom';
+import {createRoot} from 'react-dom/client';
+import {App} from '../src/App';
+import type {AppStore} from '../src/store/AppStore';
+import {openStore} from '../src/store/openStore';
+import {ControlPanel} from './ControlPanel';
+import {loadDemoData} from './demoData';
+import './preview.css';
+import {services} from './previewServices';
+
+function Preview(): ReactNode {
+  const [isAppRunning, setIsAppRunning] = useState(true);
+
+  /** Stops the app, and launches it again on a new database. */
+  async function reinstallApp(
+    populateStore?: (store: AppStore, now: number) => Promise<void>,
+  ): Promise<void> {
+    if (!isAppRunning) return;
+    flushSync(() => setIsAppRunning(false));
+    await services.databaseFile.replaceFile(async newFile => {
+      const store = await openStore(newFile, Date.now());
+      await populateStore?.(store, Date.now());
+      await store.close();
+    });
+    setIsAppRunning(true);
+  }
+
+  return (
+    <>
+      <main>{isAppRunning && <App services={services} />}</main>
+      <ControlPanel
+        onLoadDemoData={() => void reinstallApp(loadDemoData)}
+        onReset={() => void reinstallApp()}
+      />
+    </>
+  );
+}
+
+const container = document.getElementById('root');
+if (!container) throw new Error('index.html has no element with id root');
+createRoot(container).render(<Preview />);
