@@ -35,7 +35,7 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       transform: {'\\.mjs$': 'babel-jest'},
       transformIgnorePatterns,
-      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
       setupFilesAfterEnv: ['./test/setup.ts', './test/setupScreens.ts'],
     },
   ],

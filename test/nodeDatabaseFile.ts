@@ -16,8 +16,9 @@ function createConnection(libsql: Libsql.Database): SqliteConnection {
   return {
     async execute(sql, parameters = []) {
       const statement = libsql.prepare(sql);
-      if (statement.columns().length > 0)
+      if (statement.columns().length > 0) {
         return {rows: statement.all(parameters) as Record<string, unknown>[]};
+      }
       statement.run(parameters);
       return {rows: []};
     },
