@@ -11,7 +11,8 @@ import {createNotificationScheduler} from '../platform/notificationScheduler';
 import {logActivity} from './activities';
 import {addPauseInterval} from './pauses';
 import {createReminderSync, setReminderOn, setReminderTime} from './reminders';
-import {deleteAllData, setWeekStartDay} from './settings';
+import {deleteAllData} from './deleteAllData';
+import {setWeekStartDay} from './settings';
 import {undoCommit} from './undo';
 
 const THIRD_RUN = buildActivityInput('2027-03-11 07:00');

@@ -32,8 +32,9 @@ export function createFakeDialogs(): FakeDialogs {
     },
     getOpenDialog: () => current?.dialog,
     pressButton(label) {
-      if (!current?.dialog.labels.includes(label))
+      if (!current?.dialog.labels.includes(label)) {
         throw new Error(`No open dialog has a button with label "${label}"`);
+      }
       current.resolve(current.dialog.labels.indexOf(label));
       current = undefined;
     },

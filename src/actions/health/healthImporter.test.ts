@@ -14,7 +14,7 @@ import {
 } from '../../../test/healthTestContext';
 import {assessRecovery} from '../../domain/health/recovery';
 import {DEFAULT_SETTINGS} from '../../domain/settings';
-import {deleteAllData} from '../settings';
+import {deleteAllData} from '../deleteAllData';
 
 const ENABLED_STATE = {now: '2027-03-08 12:00'};
 const DISABLED_STATE = {...ENABLED_STATE, settings: {healthImportEnabled: false}};
@@ -131,7 +131,7 @@ describe('importWorkouts', () => {
 
   test.each<[string, (context: HealthTestContext) => Promise<unknown>]>([
     ['disconnectHealth', ({importer}) => importer.disconnectHealth()],
-    ['deleteAllData, even without reset', deleteAllData],
+    ['deleteAllData, even without resetImports', deleteAllData],
     [
       'a restore that keeps the import enabled',
       ({importer, store}) => {
@@ -228,7 +228,7 @@ describe('recovery samples', () => {
     expect(getAssessment(context)).toBeNull();
   });
 
-  test.each(['disconnectHealth', 'reset'] as const)('are cleared by %s', async methodName => {
+  test.each(['disconnectHealth', 'resetImports'] as const)('are cleared by %s', async methodName => {
     const context = await createHealthTestContext(ENABLED_STATE, RECORDS);
     await context.importer.importWorkouts();
 

@@ -135,7 +135,7 @@ describe('importOlderWorkouts', () => {
     expect(await importer.importOlderWorkouts()).toMatchObject({addedCount: 2});
   });
 
-  test.each(['cancelOlderImport', 'disconnectHealth', 'reset'] as const)(
+  test.each(['cancelOlderImport', 'disconnectHealth', 'resetImports'] as const)(
     'stops at %s, and keeps the finished ranges',
     async methodName => {
       const context = await createHealthTestContext(INITIAL_STATE, RECORDS);
