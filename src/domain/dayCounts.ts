@@ -17,10 +17,6 @@ export function addCounts(first: number[], second: number[]): number[] {
   return first.map((count, index) => count + (second[index] ?? 0));
 }
 
-export function subtractCounts(first: number[], second: number[]): number[] {
-  return first.map((count, index) => count - (second[index] ?? 0));
-}
-
 export function calculateDotProduct(first: number[], second: number[]): number {
   return first.reduce((total, count, index) => total + count * (second[index] ?? 0), 0);
 }

@@ -29,8 +29,6 @@ export interface PlanConstraints extends SessionBounds {
   yesterdayCount: number;
   /** The credited sessions on the same weekday in the ended weeks. */
   habitCounts: DayCounts;
-  /** The cumulative counts from today at which `perWeek` is spread evenly over the week. */
-  paceCounts: DayCounts;
 }
 
 /** A goal that also accepts walking or mobility can be done as an easy session. */
@@ -86,7 +84,6 @@ export function buildPlanConstraints(
     .flatMap(summary => findGoalProgress(summary, goal.id)?.sessions ?? [])
     .filter(session => session.credit > 0);
   const countsByWeekday = countBy(endedWeekSessions, session => getWeekdayIndex(session.date));
-  const todayNumber = DAYS_PER_WEEK - dates.length + 1;
 
   return {
     goalId: goal.id,
@@ -98,8 +95,5 @@ export function buildPlanConstraints(
     loggedCounts,
     yesterdayCount: countCreditedSessions([...endedWeekSessions, ...sessions], addDays(today, -1)),
     habitCounts: dates.map(date => countsByWeekday[getWeekdayIndex(date)] ?? 0),
-    paceCounts: dates.map(
-      (_, dayIndex) => Math.ceil((targets.perWeek * (todayNumber + dayIndex)) / DAYS_PER_WEEK) - earlierCount,
-    ),
   };
 }

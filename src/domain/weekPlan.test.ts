@@ -186,8 +186,8 @@ describe('priority 5: spacing', () => {
 
   test('leaves a day between the sessions of high-intensity goals', () => {
     expect(listPlannedDays({today: MON, goals: [{...RUNNING, perWeek: 2}, STRENGTH]})).toEqual([
-      [MON, FRI],
-      [WED, SUN],
+      [MON, WED],
+      [FRI, SUN],
     ]);
   });
 
@@ -217,14 +217,14 @@ describe('priority 6: usual weekdays', () => {
   });
 
   test('ranks below spacing', () => {
-    expect(listGoalDays(MON, {...STRENGTH, loggedDays: [MON - 14, MON - 7, TUE - 7]})).toEqual([MON, THU]);
+    expect(listGoalDays(MON, {...STRENGTH, loggedDays: [MON - 14, MON - 7, TUE - 7]})).toEqual([MON, WED]);
   });
 });
 
 test.each([
   [1, [MON]],
-  [2, [MON, THU]],
+  [2, [MON, WED]],
   [3, [MON, WED, FRI]],
-])('without history, spreads perWeek %i evenly from the first day', (perWeek, expectedDays) => {
+])('without history, plans perWeek %i on the earliest spaced days', (perWeek, expectedDays) => {
   expect(listGoalDays(MON, {...RUNNING, perWeek})).toEqual(expectedDays);
 });
