@@ -8,7 +8,7 @@ import {
   pauseDatesSchema,
   type PauseInterval,
 } from '../domain/pauseInterval';
-import type {AppStore, Commit} from '../store/AppStore';
+import type {Commit} from '../store/AppStore';
 import type {BreakOffer} from '../store/queries/breakOffer';
 import {requireGoalTimeline} from '../store/queries/records';
 import type {Changes} from '../store/tables';
@@ -17,14 +17,15 @@ import {updateSettings} from './settings';
 
 /** Replaces each goal's intervals with the merged result of `updateIntervals`. */
 function buildPauseChanges(
-  store: AppStore,
+  {store, clock}: ActionContext,
   goalIds: string[],
   updateIntervals: (intervals: PauseInterval[]) => PauseDates[],
 ): Changes {
+  const today = getLocalDate(clock.getNow());
   const timelines = goalIds.map(goalId => requireGoalTimeline(store, goalId));
   const oldIntervals = timelines.flatMap(timeline => timeline.pauseIntervals);
   const newIntervals = timelines.flatMap(({goal, pauseIntervals}) =>
-    mergePauseDates(updateIntervals(pauseIntervals)).map(dates => createPauseInterval(goal.id, dates)),
+    mergePauseDates(updateIntervals(pauseIntervals), today).map(dates => createPauseInterval(goal.id, dates)),
   );
   return {
     remove: {pauseIntervals: differenceBy(oldIntervals, newIntervals, 'id').map(interval => interval.id)},
@@ -33,30 +34,30 @@ function buildPauseChanges(
 }
 
 export function addPauseInterval(
-  {store}: ActionContext,
+  context: ActionContext,
   goalIds: string[],
   dates: PauseDates,
 ): Promise<Commit> {
-  return store.commitChanges(() =>
-    buildPauseChanges(store, goalIds, intervals => [...intervals, pauseDatesSchema.parse(dates)]),
+  return context.store.commitChanges(() =>
+    buildPauseChanges(context, goalIds, intervals => [...intervals, pauseDatesSchema.parse(dates)]),
   );
 }
 
 export function editPauseInterval(
-  {store}: ActionContext,
+  context: ActionContext,
   {id, goalId}: PauseInterval,
   dates: PauseDates,
 ): Promise<Commit> {
-  return store.commitChanges(() =>
-    buildPauseChanges(store, [goalId], intervals =>
+  return context.store.commitChanges(() =>
+    buildPauseChanges(context, [goalId], intervals =>
       intervals.map(interval => (interval.id === id ? pauseDatesSchema.parse(dates) : interval)),
     ),
   );
 }
 
-export function deletePauseInterval({store}: ActionContext, {id, goalId}: PauseInterval): Promise<Commit> {
-  return store.commitChanges(() =>
-    buildPauseChanges(store, [goalId], intervals => intervals.filter(interval => interval.id !== id)),
+export function deletePauseInterval(context: ActionContext, {id, goalId}: PauseInterval): Promise<Commit> {
+  return context.store.commitChanges(() =>
+    buildPauseChanges(context, [goalId], intervals => intervals.filter(interval => interval.id !== id)),
   );
 }
 
@@ -70,24 +71,24 @@ export function pauseGoal(context: ActionContext, goalId: string): Promise<Commi
 
 /** Ends each goal's current pause on `resumeDate`, which defaults to today. */
 export function resumeGoals(
-  {store, clock}: ActionContext,
+  context: ActionContext,
   goalIds: string[],
   resumeDate?: LocalDate,
 ): Promise<Commit> {
-  return store.commitChanges(() => {
-    const today = getLocalDate(clock.getNow());
-    return buildPauseChanges(store, goalIds, intervals =>
+  return context.store.commitChanges(() => {
+    const today = getLocalDate(context.clock.getNow());
+    return buildPauseChanges(context, goalIds, intervals =>
       endCurrentPause(intervals, today, resumeDate ?? today),
     );
   });
 }
 
 export function acceptBreakOffer(
-  {store}: ActionContext,
+  context: ActionContext,
   {goalIds, startDate, endDate}: BreakOffer,
 ): Promise<Commit> {
-  return store.commitChanges(() => {
-    const {remove, put} = buildPauseChanges(store, goalIds, intervals => [
+  return context.store.commitChanges(() => {
+    const {remove, put} = buildPauseChanges(context, goalIds, intervals => [
       ...intervals,
       {startDate, endDate},
     ]);

@@ -46,11 +46,13 @@ function getLaterEndDate(first: LocalDate | null, second: LocalDate | null): Loc
  * Merges intervals that share a date, and sorts the result. Adjacent intervals stay separate, because a
  * credited session on an interval's first day counts toward the score.
  */
-export function mergePauseDates(intervals: PauseDates[]): PauseDates[] {
+export function mergePauseDates(intervals: PauseDates[], today: LocalDate): PauseDates[] {
   const merged: PauseDates[] = [];
   for (const {startDate, endDate} of sortBy(intervals, 'startDate')) {
     const previous = merged.at(-1);
-    if (previous && containsDate(previous, startDate)) {
+    // A current pause without an end can still be resumed before a scheduled one, which must then remain.
+    const mayEndBeforeStart = previous?.endDate === null && previous.startDate <= today && today < startDate;
+    if (previous && containsDate(previous, startDate) && !mayEndBeforeStart) {
       previous.endDate = getLaterEndDate(previous.endDate, endDate);
     } else {
       merged.push({startDate, endDate});
@@ -59,7 +61,7 @@ export function mergePauseDates(intervals: PauseDates[]): PauseDates[] {
   return merged;
 }
 
-/** Sets the end of the interval that contains `today` to `resumeDate`, and drops it if no day remains. */
+/** Sets the end of each interval that contains `today` to `resumeDate`, and drops it if no day remains. */
 export function endCurrentPause(
   intervals: PauseDates[],
   today: LocalDate,

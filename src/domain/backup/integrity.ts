@@ -44,7 +44,12 @@ function assertPauseIntegrity(intervals: PauseInterval[], goalsById: GoalsById):
     const location: RowLocation = {tableName: 'pauseIntervals', rowIndex: row.rowIndex};
     const goal = requireGoal(goalsById, row.goalId, location);
     assertDerivedId(row.id, createPauseInterval(goal.id, row).id, location);
-    if (previous?.goalId === goal.id && isPausedOnDate([previous], row.startDate)) {
+    // An interval without an end may contain a scheduled one: see mergePauseDates.
+    if (
+      previous?.goalId === goal.id &&
+      previous.endDate !== null &&
+      isPausedOnDate([previous], row.startDate)
+    ) {
       throw new BackupError({cause: 'overlappingPause', ...location});
     }
     previous = row;
