@@ -1,7 +1,8 @@
+import times from 'lodash/times';
 import {type Activity, type ActivityInput, createManualActivity} from '../src/domain/activity';
 import type {Goal} from '../src/domain/goal';
 import type {GoalTimeline} from '../src/domain/goalTimeline';
-import type {LocalDate} from '../src/domain/localDate';
+import {addDays, type LocalDate} from '../src/domain/localDate';
 import {createPauseInterval, type PauseDates} from '../src/domain/pauseInterval';
 import {getWeek} from '../src/domain/week';
 import {summarizeWeek, type WeekSummary} from '../src/domain/weekSummary';
@@ -41,6 +42,13 @@ export function buildActivityInput(localTime: string, overrides: Partial<Activit
 export function buildActivity(localTime: string, overrides: Partial<Activity> = {}): Activity {
   const input = buildActivityInput(localTime, {type: overrides.type ?? 'running'});
   return {...createManualActivity(`${input.type} ${localTime}`, input, input.startAt), ...overrides};
+}
+
+/** `runCounts[n]` runs on consecutive days from Monday of the nth week after 4 January 2027. */
+export function buildWeeklyRuns(runCounts: number[]): Activity[] {
+  return runCounts.flatMap((runCount, weekIndex) =>
+    times(runCount, dayIndex => buildActivity(`${addDays('2027-01-04', 7 * weekIndex + dayIndex)} 07:00`)),
+  );
 }
 
 export function buildTimeline(goal: Goal = buildGoal(), pauses: PauseDates[] = []): GoalTimeline {

@@ -79,6 +79,8 @@ export async function createApp({
   };
 }
 
+export type TestApp = Awaited<ReturnType<typeof createApp>>;
+
 export async function renderApp(options: AppOptions) {
   const app = await createApp(options);
   await app.launchApp();

@@ -92,7 +92,7 @@ export function acceptBreakOffer(
       ...intervals,
       {startDate, endDate},
     ]);
-    return {remove, put: {...put, settings: [{...store.getSettings(), breakOfferEndDate: endDate}]}};
+    return {remove, put: {...put, settings: [{...context.store.getSettings(), breakOfferEndDate: endDate}]}};
   });
 }
 

@@ -8,7 +8,7 @@ import {getContainingWeek, getWeekSummary} from './weeks';
 const MIN_INACTIVE_WEEK_COUNT = 2;
 
 // Inactive weeks that ended earlier than this are not offered.
-const SEARCH_WEEK_COUNT = 4;
+const SEARCH_WEEK_COUNT = 2;
 
 const LOAD_STEP_WEEK_COUNT = 52;
 
