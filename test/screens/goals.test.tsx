@@ -3,7 +3,6 @@ import {createPauseInterval} from '../../src/domain/pauseInterval';
 import {buildActivity, buildGoal} from '../builders';
 import {
   fillField,
-  getButton,
   openGoal,
   openTab,
   performRowAction,
