@@ -32,7 +32,13 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          // For 'auto', react-native-screens selects a fixed style and does not observe appearance changes.
+          statusBarStyle: theme.dark ? 'light' : 'dark',
+        }}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -4,6 +4,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {HeaderButton} from '../components/HeaderButton';
+import {useColors} from '../hooks/useColors';
 import {ActivityDetailScreen} from '../screens/ActivityDetail/ActivityDetailScreen';
 import {GoalDetailScreen} from '../screens/GoalDetail/GoalDetailScreen';
 import {GoalsScreen} from '../screens/Goals/GoalsScreen';
@@ -29,9 +30,18 @@ function AddGoalButton(): ReactNode {
 
 /** Each tab renders its own instance, so a detail screen opens inside the current tab. */
 export function TabStack({initialRouteName}: {initialRouteName: keyof TabStackRoutes}): ReactNode {
+  const colors = useColors();
   return (
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{headerShadowVisible: false}}>
-      <Stack.Group screenOptions={{headerLargeTitleEnabled: true}}>
+      <Stack.Group
+        screenOptions={{
+          headerLargeTitleEnabled: true,
+          // The collapsed header is transparent by default, so before iOS 26 its title would overlap the content.
+          headerStyle: {backgroundColor: colors.background},
+          // On iOS 26, a background on the expanded header hides the large title.
+          headerLargeStyle: {backgroundColor: 'transparent'},
+        }}
+      >
         <Stack.Screen name="Today" component={TodayScreen} options={{headerRight: () => <TrendsButton />}} />
         <Stack.Screen name="Goals" component={GoalsScreen} options={{headerRight: () => <AddGoalButton />}} />
         <Stack.Screen name="History" component={HistoryScreen} />
