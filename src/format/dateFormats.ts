@@ -35,10 +35,16 @@ const FORMAT_OPTIONS = {
 type FormatName = keyof typeof FORMAT_OPTIONS;
 
 function createDateFormats({languageTag, hourCycle}: DateLocale): DateFormats {
-  // A formatter keeps the time zone in which it was created, so local values are formatted as if they were UTC.
   const getFormatter = memoize(
     (name: FormatName) =>
-      new Intl.DateTimeFormat(languageTag, {...FORMAT_OPTIONS[name], hourCycle, timeZone: 'UTC'}),
+      new Intl.DateTimeFormat(languageTag, {
+        ...FORMAT_OPTIONS[name],
+        hourCycle,
+        // LocalDate is Gregorian, but a region such as Thailand has another default calendar.
+        calendar: 'gregory',
+        // A formatter keeps the time zone in which it was created, so local values are formatted as UTC.
+        timeZone: 'UTC',
+      }),
   );
 
   function formatDate(name: FormatName, date: LocalDate): string {
