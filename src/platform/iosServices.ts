@@ -12,15 +12,16 @@ import {readDateLocale} from './iosDateLocale';
 import {IosDateTimePicker} from './IosDateTimePicker';
 import {iosDialogs} from './iosDialogs';
 import {iosHaptics} from './iosHaptics';
-import {iosOperatingSystem} from './iosOperatingSystem';
+import {createIosOperatingSystem} from './iosOperatingSystem';
 import {createNotificationScheduler} from './notificationScheduler';
 import {createSqliteDatabaseFile} from './sqliteDatabaseFile';
 import {createSystemClock} from './systemClock';
 
 export function createIosServices(): Services {
+  const operatingSystem = createIosOperatingSystem();
   return {
     accessibility: iosAccessibility,
-    clock: createSystemClock(iosOperatingSystem),
+    clock: createSystemClock(operatingSystem),
     databaseFile: createSqliteDatabaseFile({
       openAsync,
       fileSystem: FileSystem,
@@ -37,7 +38,7 @@ export function createIosServices(): Services {
     }),
     haptics: iosHaptics,
     healthSource: createHealthKitSource(AppleHealthKit),
-    operatingSystem: iosOperatingSystem,
+    operatingSystem,
     reminderScheduler: createNotificationScheduler(Notifications),
   };
 }
