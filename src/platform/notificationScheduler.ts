@@ -18,7 +18,7 @@ export function createNotificationScheduler(notifications: NotificationsLibrary)
     // This is the library's only permission request. The patch removes its registration for remote push.
     requestPermission: () => notifications.registerRemoteNotifications(),
     async readIsAllowed() {
-      // The result omits the authorization status. `alert` covers only banners, which can be off separately.
+      // The patch makes all three false after a denial. `alert` covers only banners, which can be off separately.
       const {alert, lockScreen, notificationCenter} = await notifications.ios.checkPermissions();
       return alert || lockScreen || notificationCenter;
     },
