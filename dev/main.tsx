@@ -7,6 +7,7 @@ import type {AppStore} from '../src/store/AppStore';
 import {openStore} from '../src/store/openStore';
 import {ControlPanel} from './ControlPanel';
 import {loadDemoData} from './demoData';
+import {suppressClicksAfterDrag} from './dragClicks';
 import './preview.css';
 import {services} from './previewServices';
 
@@ -40,4 +41,5 @@ function Preview(): ReactNode {
 
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with id root');
+suppressClicksAfterDrag(container);
 createRoot(container).render(<Preview />);

@@ -45,6 +45,21 @@ main {
   }
 }
 
+/* Like iOS, breaks a word that is wider than its line. */
+main [dir='auto'] {
+  overflow-wrap: anywhere;
+}
+
+/* Approximates the large title of a tab's first screen, whose header has no left button. */
+main div:has(> div:empty + div > h1) {
+  padding-right: 8px;
+
+  h1 {
+    font-size: 32px;
+    font-weight: 700 !important;
+  }
+}
+
 aside {
   display: grid;
   gap: 12px;

@@ -8,10 +8,11 @@ import {getLocalDate} from '../domain/localDate';
 import {formatActivityTitle, SOURCE_NAMES} from '../format/activityText';
 import {formatCredit} from '../format/numberText';
 import {useDateFormats} from '../hooks/useDateFormats';
-import {LAYOUT_STYLES} from '../theme/layout';
+import {useIsLargeText} from '../hooks/useIsLargeText';
+import {LAYOUT_STYLES, SPACING} from '../theme/layout';
 import {ActivityIcon} from './ActivityIcon';
 import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {InlineIcon} from './Icon';
 import {Row, RowBody} from './Row';
 import {Touchable} from './Touchable';
 
@@ -24,6 +25,7 @@ interface ActivityRowProps {
 
 export function ActivityRow({activity, credit, goalName}: ActivityRowProps): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const {formatShortWeekday, formatLongDate, formatTime} = useDateFormats();
   const title = formatActivityTitle(activity);
   const date = getLocalDate(activity.startAt);
@@ -49,13 +51,17 @@ export function ActivityRow({activity, credit, goalName}: ActivityRowProps): Rea
         <RowBody>
           <AppText style={styles.title}>{title}</AppText>
           <View style={LAYOUT_STYLES.inline}>
-            <Icon glyph={activity.source === 'health' ? Heart : Pencil} color="secondaryText" size={13} />
+            <InlineIcon
+              glyph={activity.source === 'health' ? Heart : Pencil}
+              color="secondaryText"
+              size={13}
+            />
             <AppText variant="footnote" color="secondaryText">
               {[`${formatShortWeekday(date)} ${time}`, goalName].filter(Boolean).join(' · ')}
             </AppText>
           </View>
         </RowBody>
-        <View style={styles.credit}>
+        <View style={isLargeText ? styles.creditLine : styles.creditColumn}>
           <AppText variant="headline">{formatCredit(credit)}</AppText>
           <AppText variant="footnote" color="secondaryText">
             credit
@@ -68,5 +74,6 @@ export function ActivityRow({activity, credit, goalName}: ActivityRowProps): Rea
 
 const styles = StyleSheet.create({
   title: {fontWeight: '500'},
-  credit: {alignItems: 'flex-end'},
+  creditColumn: {alignItems: 'flex-end'},
+  creditLine: {flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm},
 });

@@ -6,7 +6,7 @@ import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useColors} from '../hooks/useColors';
 import {RADIUS, SPACING} from '../theme/layout';
 import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {InlineIcon} from './Icon';
 import {Row, RowBody} from './Row';
 
 interface BannerProps {
@@ -20,7 +20,7 @@ export function Banner({icon, color, children}: BannerProps): ReactNode {
   const backgroundColor = color === 'notice' ? colors.noticeBackground : colors.surface;
   return (
     <Row accessible style={[styles.banner, {backgroundColor}]}>
-      <Icon glyph={icon} color={color} size={24} />
+      <InlineIcon glyph={icon} color={color} size={24} />
       <RowBody>{children}</RowBody>
     </Row>
   );

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useColors} from '../hooks/useColors';
 import {RADIUS, SPACING} from '../theme/layout';
 import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {InlineIcon} from './Icon';
 import {Row, RowBody} from './Row';
 import {Touchable} from './Touchable';
 
@@ -39,8 +39,8 @@ export function Button({
       onPress={onPress}
       style={[styles.button, isFilled && styles.filled, {backgroundColor}]}
     >
-      {icon && <Icon glyph={icon} color={color} size={18} />}
-      <AppText variant={isFilled ? 'control' : 'subheadStrong'} color={color} isCentered>
+      {icon && <InlineIcon glyph={icon} color={color} size={18} />}
+      <AppText variant={isFilled ? 'headline' : 'subheadStrong'} color={color} isCentered>
         {title}
       </AppText>
     </Touchable>
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  filled: {minHeight: 50, borderRadius: 14, gap: SPACING.sm, paddingHorizontal: SPACING.xl},
+  filled: {minHeight: 50, borderRadius: 14, gap: SPACING.sm},
   row: {gap: SPACING.sm},
 });

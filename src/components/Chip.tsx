@@ -7,7 +7,7 @@ import {useColors} from '../hooks/useColors';
 import {LAYOUT_STYLES, MIN_TARGET_SIZE, SPACING} from '../theme/layout';
 import {ACTIVITY_GLYPHS} from './ActivityIcon';
 import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {InlineIcon} from './Icon';
 import {Touchable} from './Touchable';
 
 interface ChipProps {
@@ -46,11 +46,11 @@ export function Chip({
         {backgroundColor: isSelected ? colors[color] : colors.surface},
       ]}
     >
-      {glyph && <Icon glyph={glyph} color={isSelected ? 'onAccent' : color} size={18} />}
+      {glyph && <InlineIcon glyph={glyph} color={isSelected ? 'onAccent' : color} size={18} />}
       <AppText variant="subhead" color={isSelected ? 'onAccent' : 'text'} style={styles.title}>
         {title}
       </AppText>
-      {trailingIcon && <Icon glyph={trailingIcon} color={isSelected ? 'onAccent' : 'text'} size={16} />}
+      {trailingIcon && <InlineIcon glyph={trailingIcon} color={isSelected ? 'onAccent' : 'text'} size={16} />}
     </Touchable>
   );
 }

@@ -4,14 +4,14 @@ import {View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {LAYOUT_STYLES} from '../theme/layout';
 import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {InlineIcon} from './Icon';
 
 export function FieldError({message}: {message: string | undefined}): ReactNode {
   useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <View style={LAYOUT_STYLES.inline}>
-      <Icon glyph={CircleAlert} color="destructive" size={16} />
+      <InlineIcon glyph={CircleAlert} color="destructive" size={16} />
       <AppText role="alert" variant="footnote" color="destructive">
         {message}
       </AppText>

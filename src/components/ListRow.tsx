@@ -7,7 +7,7 @@ import type {DateTimePickerProps} from '../services/DateTimePicker';
 import {LAYOUT_STYLES} from '../theme/layout';
 import {AppText} from './AppText';
 import {FieldError} from './FieldError';
-import {Icon} from './Icon';
+import {InlineIcon} from './Icon';
 import {Row} from './Row';
 import {Touchable} from './Touchable';
 
@@ -56,7 +56,7 @@ export function ChoiceRow({title, value, onPress}: ValueRowProps & {onPress: () 
         <AppText style={LAYOUT_STYLES.fixed}>{title}</AppText>
         <View style={LAYOUT_STYLES.inline}>
           <AppText color="secondaryText">{value}</AppText>
-          <Icon glyph={ChevronsUpDown} color="secondaryText" size={16} />
+          <InlineIcon glyph={ChevronsUpDown} color="secondaryText" size={16} />
         </View>
       </Row>
     </Touchable>

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Animated, {FadeIn, ReduceMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors} from '../hooks/useColors';
 import type {ToastContent} from '../hooks/useSetToast';
@@ -10,13 +11,18 @@ import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
 // Clears the tab bar (49 points) and the "Log activity" button on Today (66 points).
-const BOTTOM_OFFSET = 49 + 66 + SPACING.xs;
+const BOTTOM_OFFSET = 49 + 66 + SPACING.md;
+
+// A transparent view receives no touches, so the delay keeps the second tap of a double tap off Undo. A fade
+// has no motion, so it also runs with Reduce Motion.
+const DELAYED_FADE_IN = FadeIn.delay(300).duration(150).reduceMotion(ReduceMotion.Never);
 
 export function Toast({message, onUndo, onDismiss}: ToastContent & {onDismiss: () => void}): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <View
+    <Animated.View
+      entering={DELAYED_FADE_IN}
       style={[styles.toast, {bottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: colors.toastBackground}]}
     >
       <AppText role="alert" variant="control" color="toastText" style={styles.message}>
@@ -32,7 +38,7 @@ export function Toast({message, onUndo, onDismiss}: ToastContent & {onDismiss: (
       <Touchable label="Dismiss message" onPress={onDismiss} style={styles.button}>
         <Icon glyph={X} color="toastText" size={18} />
       </Touchable>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,10 +1,8 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import xor from 'lodash/xor';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import {addPauseInterval} from '../../actions/pauses';
-import {Chip} from '../../components/Chip';
-import {FieldError} from '../../components/FieldError';
+import {ListCard} from '../../components/Card';
 import {FormSheet} from '../../components/FormSheet';
 import {Section} from '../../components/Section';
 import {getPrimaryKind} from '../../domain/goal';
@@ -15,8 +13,8 @@ import {useQuery} from '../../hooks/useQuery';
 import {useToday} from '../../hooks/useToday';
 import {useWriteFeedback} from '../../hooks/useWriteFeedback';
 import {listExistingTimelines} from '../../store/queries/records';
-import {LAYOUT_STYLES} from '../../theme/layout';
 import {BreakDateFields, getBreakDateErrors} from './BreakDateFields';
+import {CheckboxRow} from './CheckboxRow';
 
 /** Without `goalId`, every goal starts selected. */
 export function NewBreakScreen({route}: StaticScreenProps<{goalId?: string}>): ReactNode {
@@ -43,30 +41,27 @@ export function NewBreakScreen({route}: StaticScreenProps<{goalId?: string}>): R
     <FormSheet isDirty={isDirty} errors={{...goalErrors, ...getBreakDateErrors(dates)}} onSave={handleSave}>
       {errors => (
         <>
-          <Section title="Goals to pause">
-            <FieldError message={errors.goalIds} />
-            <View style={LAYOUT_STYLES.wrap}>
+          <BreakDateFields dates={dates} error={errors.dates} onChange={updateDraft} />
+          <Section title="Goals to pause" error={errors.goalIds}>
+            <ListCard>
               {goals.length > 1 && (
-                <Chip
-                  role="checkbox"
+                <CheckboxRow
                   title="All goals"
-                  isSelected={areAllSelected}
+                  isChecked={areAllSelected}
                   onPress={() => updateDraft({goalIds: areAllSelected ? [] : allGoalIds})}
                 />
               )}
               {goals.map(goal => (
-                <Chip
+                <CheckboxRow
                   key={goal.id}
-                  role="checkbox"
                   title={goal.name}
                   activityType={getPrimaryKind(goal).type}
-                  isSelected={goalIds.includes(goal.id)}
+                  isChecked={goalIds.includes(goal.id)}
                   onPress={() => updateDraft({goalIds: xor(goalIds, [goal.id])})}
                 />
               ))}
-            </View>
+            </ListCard>
           </Section>
-          <BreakDateFields dates={dates} error={errors.dates} onChange={updateDraft} />
         </>
       )}
     </FormSheet>

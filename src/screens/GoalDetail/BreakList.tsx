@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ListCard} from '../../components/Card';
-import {Icon} from '../../components/Icon';
+import {InlineIcon} from '../../components/Icon';
 import {ActionRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Touchable} from '../../components/Touchable';
@@ -32,7 +32,7 @@ function BreakRow({interval}: {interval: PauseInterval}): ReactNode {
     >
       <View style={LAYOUT_STYLES.inline}>
         <AppText style={LAYOUT_STYLES.fill}>{title}</AppText>
-        <Icon glyph={ChevronRight} color="secondaryText" size={18} />
+        <InlineIcon glyph={ChevronRight} color="secondaryText" size={18} />
       </View>
     </Touchable>
   );

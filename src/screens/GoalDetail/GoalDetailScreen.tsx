@@ -45,6 +45,7 @@ function GoalDetail({progress}: {progress: GoalProgress}): ReactNode {
           ))}
         </ListCard>
       </Section>
+      <BreakList timeline={progress} />
       <Section>
         <ListCard>
           {getGoalStatus(progress, today) === 'paused' ? (
@@ -55,7 +56,6 @@ function GoalDetail({progress}: {progress: GoalProgress}): ReactNode {
           <ActionRow title="Delete" isDestructive onPress={() => void handleDelete()} />
         </ListCard>
       </Section>
-      <BreakList timeline={progress} />
     </>
   );
 }

@@ -4,7 +4,6 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {ListCard} from '../../components/Card';
 import {Chip} from '../../components/Chip';
-import {FieldError} from '../../components/FieldError';
 import {LabelSuggestions} from '../../components/LabelSuggestions';
 import {Section} from '../../components/Section';
 import {TextField} from '../../components/TextField';
@@ -29,8 +28,7 @@ export function GoalTypeFields({
   }
 
   return (
-    <Section title="What counts">
-      <FieldError message={error} />
+    <Section title="What counts" error={error}>
       <View style={LAYOUT_STYLES.wrap}>
         {union(ACTIVITY_TYPES, activityTypes).map(typeOrLabel => {
           const kind = parseActivityKind(typeOrLabel);

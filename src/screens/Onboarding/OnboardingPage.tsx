@@ -41,21 +41,25 @@ export function OnboardingPage({step, buttons, children}: OnboardingPageProps): 
         </View>
       }
     >
-      <View style={styles.icon}>
-        <IconTile glyph={step.icon} color={step.color} size={104} />
+      <View style={styles.content}>
+        <View style={styles.icon}>
+          <IconTile glyph={step.icon} color={step.color} size={104} />
+        </View>
+        <AppText role="heading" variant="largeTitle" isCentered>
+          {step.title}
+        </AppText>
+        <AppText color="secondaryText" isCentered>
+          {step.message}
+        </AppText>
+        {children}
       </View>
-      <AppText role="heading" variant="largeTitle" isCentered>
-        {step.title}
-      </AppText>
-      <AppText color="secondaryText" isCentered>
-        {step.message}
-      </AppText>
-      {children}
     </FullScreenPage>
   );
 }
 
 const styles = StyleSheet.create({
+  // Has room for the tallest step, so that the icon and the title stay in position from step to step.
+  content: {minHeight: 410, gap: SPACING.md},
   icon: {alignItems: 'center', marginBottom: SPACING.md},
   // Has room for two buttons, so that the first stays in position from step to step.
   footer: {minHeight: 134, gap: SPACING.sm},

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {ActivityIcon} from '../../components/ActivityIcon';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
@@ -12,7 +13,7 @@ import {formatActivityTitle} from '../../format/activityText';
 import {formatSpokenSessionCount} from '../../format/goalText';
 import {formatCount, formatCredit, formatScore} from '../../format/numberText';
 import {useDateFormats} from '../../hooks/useDateFormats';
-import {LAYOUT_STYLES} from '../../theme/layout';
+import {LAYOUT_STYLES, SPACING} from '../../theme/layout';
 
 function formatPoints(points: number): string {
   return String(roundHalfUp(points * 10) / 10);
@@ -33,14 +34,14 @@ export function GoalShareCard({
       <Row accessible>
         <ActivityIcon type={type} />
         <RowBody>
-          <Row>
+          <View style={[LAYOUT_STYLES.wrap, styles.titleLine]}>
             <AppText variant="headline">
               {goal.deletedAt === null ? goal.name : `${goal.name} (deleted)`}
             </AppText>
-            <AppText variant="subheadStrong" style={LAYOUT_STYLES.fixed}>
+            <AppText variant="subheadStrong">
               {formatPoints(points)} of {formatPoints(maxPoints)} points
             </AppText>
-          </Row>
+          </View>
           <AppText variant="subhead" color="secondaryText">
             {formatSpokenSessionCount(progress)}, {creditText}
           </AppText>
@@ -71,3 +72,7 @@ export function GoalShareCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  titleLine: {justifyContent: 'space-between', rowGap: SPACING.xxs},
+});

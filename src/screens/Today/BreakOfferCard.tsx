@@ -1,27 +1,20 @@
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {acceptBreakOffer, declineBreakOffer} from '../../actions/pauses';
 import {AppText} from '../../components/AppText';
 import {Button, ButtonRow} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {useActivitiesSince} from '../../hooks/useActivitiesSince';
 import {useAppContext} from '../../hooks/useAppContext';
 import {useDateFormats} from '../../hooks/useDateFormats';
-import {useHealthState} from '../../hooks/useHealthState';
-import {useQuery} from '../../hooks/useQuery';
 import {useToday} from '../../hooks/useToday';
 import {useWriteFeedback} from '../../hooks/useWriteFeedback';
-import {searchBreakOffer} from '../../store/queries/breakOffer';
+import type {BreakOffer} from '../../store/queries/breakOffer';
 
-export const BreakOfferCard = memo(function BreakOfferCard(): ReactNode {
+export function BreakOfferCard({offer}: {offer: BreakOffer}): ReactNode {
   const context = useAppContext();
   const today = useToday();
   const {formatDateRange} = useDateFormats();
   const {reportWrite, reportUndoableWrite} = useWriteFeedback();
-  const isImporting = useHealthState('isImporting');
-  const {offer, requiredSinceDate} = useQuery(searchBreakOffer);
-  useActivitiesSince(requiredSinceDate ?? today);
 
-  if (!offer || isImporting) return null;
   return (
     <Card>
       <AppText role="heading" variant="headline">
@@ -44,4 +37,4 @@ export const BreakOfferCard = memo(function BreakOfferCard(): ReactNode {
       </ButtonRow>
     </Card>
   );
-});
+}

@@ -16,12 +16,11 @@ import {useToday} from '../../hooks/useToday';
 import {getWeekPlanInput} from '../../store/queries/today';
 import {SPACING} from '../../theme/layout';
 import {AllPausedState} from './AllPausedState';
-import {BreakOfferCard} from './BreakOfferCard';
+import {EndedWeeksCard} from './EndedWeeksCard';
 import {RecommendationList} from './RecommendationList';
 import {RecoveryBanner} from './RecoveryBanner';
 import {useRecovery} from './useRecovery';
 import {WeekCard} from './WeekCard';
-import {WeeklyReviewCard} from './WeeklyReviewCard';
 
 function WeekGuidance(): ReactNode {
   const recovery = useRecovery();
@@ -34,17 +33,17 @@ function WeekGuidance(): ReactNode {
 
   return (
     <>
-      <WeekCard summary={summary} plan={plan} status={status} />
-      {recovery && <RecoveryBanner recovery={recovery} />}
-      <BreakOfferCard />
-      <WeeklyReviewCard />
-      <RecommendationList summary={summary} plan={plan} isRecoveryLow={recovery?.isLow ?? false} />
+      {/* These come first so that their button is visible without scrolling on the smallest iPhone. */}
       {status.state === 'allPaused' && <AllPausedState />}
       {status.state === 'noGoals' && (
         <ListCard>
           <NoGoalsState />
         </ListCard>
       )}
+      <WeekCard summary={summary} plan={plan} status={status} />
+      {recovery && <RecoveryBanner recovery={recovery} />}
+      <EndedWeeksCard />
+      <RecommendationList summary={summary} plan={plan} isRecoveryLow={recovery?.isLow ?? false} />
     </>
   );
 }

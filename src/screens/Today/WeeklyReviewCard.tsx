@@ -7,11 +7,12 @@ import {dismissSuggestion, dismissWeeklyReview} from '../../actions/guidance';
 import {AppText} from '../../components/AppText';
 import {Button, ButtonRow} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
+import {InlineIcon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {type FrequencySuggestion, SUGGESTION_WEEK_COUNT} from '../../domain/weeklyReview';
 import {formatCount, formatTotalDuration} from '../../format/numberText';
 import {useAppContext} from '../../hooks/useAppContext';
+import {useColors} from '../../hooks/useColors';
 import {useQuery} from '../../hooks/useQuery';
 import {useWriteFeedback} from '../../hooks/useWriteFeedback';
 import {findWeeklyReview} from '../../store/queries/today';
@@ -19,6 +20,7 @@ import {MIN_TARGET_SIZE, SPACING} from '../../theme/layout';
 
 function Suggestion({goal, perWeek}: FrequencySuggestion): ReactNode {
   const context = useAppContext();
+  const colors = useColors();
   const {reportWrite, reportUndoableWrite} = useWriteFeedback();
   const text =
     perWeek < goal.perWeek
@@ -30,7 +32,7 @@ function Suggestion({goal, perWeek}: FrequencySuggestion): ReactNode {
   }
 
   return (
-    <>
+    <View style={[styles.suggestion, {borderColor: colors.separator}]}>
       <AppText variant="subhead">{text}</AppText>
       <ButtonRow>
         <Button
@@ -45,7 +47,7 @@ function Suggestion({goal, perWeek}: FrequencySuggestion): ReactNode {
           onPress={() => void reportWrite(dismissSuggestion(context, goal.id))}
         />
       </ButtonRow>
-    </>
+    </View>
   );
 }
 
@@ -77,7 +79,7 @@ export const WeeklyReviewCard = memo(function WeeklyReviewCard(): ReactNode {
           onPress={() => void reportWrite(dismissWeeklyReview(context))}
           style={styles.dismissButton}
         >
-          <Icon glyph={X} color="secondaryText" />
+          <InlineIcon glyph={X} color="secondaryText" size={20} />
         </Touchable>
       </View>
       {review.suggestions.map(suggestion => (
@@ -90,5 +92,6 @@ export const WeeklyReviewCard = memo(function WeeklyReviewCard(): ReactNode {
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'flex-start'},
   summary: {flex: 1, gap: SPACING.xxs},
+  suggestion: {gap: SPACING.md, borderTopWidth: StyleSheet.hairlineWidth, paddingTop: SPACING.md},
   dismissButton: {width: MIN_TARGET_SIZE, alignItems: 'flex-end'},
 });

@@ -7,6 +7,7 @@ import {isPausedWeek, type WeekSummary} from '../../domain/weekSummary';
 import {useColors} from '../../hooks/useColors';
 import {TINT_OPACITY} from '../../theme/colors';
 import {SPACING} from '../../theme/layout';
+import {WeekAxis} from './WeekAxis';
 import {WeekButton} from './WeekButton';
 
 const WEEKS_PER_ROW = 13;
@@ -36,6 +37,7 @@ export function YearGrid({summaries}: {summaries: WeekSummary[]}): ReactNode {
           ))}
         </View>
       ))}
+      <WeekAxis summaries={summaries} />
     </View>
   );
 }
