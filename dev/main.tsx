@@ -21,7 +21,11 @@ function Preview(): ReactNode {
     if (!isAppRunning) return;
     flushSync(() => setIsAppRunning(false));
     await services.databaseFile.replaceFile(async newFile => {
-      const store = await openStore(newFile, Date.now());
+      const database = await newFile.open();
+      const store = await openStore({open: () => Promise.resolve(database)}, Date.now());
+      // The file is used only once it is complete, so these commits need not be durable.
+      await database.execute('PRAGMA synchronous = OFF');
+      await database.execute('PRAGMA journal_mode = MEMORY');
       await populateStore?.(store, Date.now());
       await store.close();
     });

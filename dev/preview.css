@@ -60,6 +60,20 @@ main div:has(> div:empty + div > h1) {
   }
 }
 
+/* Like iOS, truncates a long title before it reaches the header's right button. */
+main div:has(> h1:only-child) {
+  flex-shrink: 1;
+
+  + div {
+    min-width: max-content;
+  }
+}
+
+/* Inactive tabs stay behind the active one, where the keyboard could reach them. iOS detaches them. */
+main [aria-hidden='true']:has(h1) {
+  visibility: hidden;
+}
+
 aside {
   display: grid;
   gap: 12px;

@@ -23,6 +23,10 @@ export default defineConfig({
   root: import.meta.dirname,
   cacheDir: '../build/vite',
   server: {host: '127.0.0.1'},
+  // The browser tests use a build.
+  build: {outDir: '../build/preview', emptyOutDir: true, chunkSizeWarningLimit: Infinity},
+  // op-sqlite's worker imports this module only under Metro.
+  worker: {format: 'es', rolldownOptions: {external: [/opsqlite-web-wasm-asset/]}},
   plugins: [react(), workletsPlugin],
   define,
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},

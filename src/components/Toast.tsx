@@ -11,7 +11,7 @@ import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
 // Clears the tab bar (49 points) and the "Log activity" button on Today (66 points).
-const BOTTOM_OFFSET = 49 + 66 + SPACING.md;
+const BOTTOM_OFFSET = 49 + 66 + SPACING.lg;
 
 // A transparent view receives no touches, so the delay keeps the second tap of a double tap off Undo. A fade
 // has no motion, so it also runs with Reduce Motion.
