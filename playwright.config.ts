@@ -1,6 +1,11 @@
 import {defineConfig} from '@playwright/test';
 import {execSync} from 'node:child_process';
+import {DEFAULT_TIME_ZONE} from './test/time';
 
+// The builders of test records parse local times in Node, which must agree with the browser.
+process.env.TZ = DEFAULT_TIME_ZONE;
+
+const VITE_OPTIONS = '--config dev/vite.config.mts';
 const port = Number(process.env.E2E_PORT ?? 5199);
 
 export default defineConfig({
@@ -12,12 +17,18 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
+    actionTimeout: 30_000,
     locale: 'en-US',
-    timezoneId: 'America/New_York',
-    viewport: {width: 393, height: 852},
+    timezoneId: DEFAULT_TIME_ZONE,
+    // Fits the app, at 393 by 852, beside the control panel.
+    viewport: {width: 800, height: 852},
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
     },
   },
-  webServer: {command: `npm run dev -- --port ${port} --strictPort`, port},
+  // A build loads faster than the dev server's modules, needs no warm cache, and can run beside `npm run dev`.
+  webServer: {
+    command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${port} --strictPort`,
+    port,
+  },
 });
