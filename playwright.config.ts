@@ -5,7 +5,7 @@ import {DEFAULT_TIME_ZONE} from './test/time';
 // The builders of test records parse local times in Node, which must agree with the browser.
 process.env.TZ = DEFAULT_TIME_ZONE;
 
-const VITE_OPTIONS = '--config dev/vite.config.mts';
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
 const port = Number(process.env.E2E_PORT ?? 5199);
 
 export default defineConfig({

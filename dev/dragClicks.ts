@@ -8,8 +8,9 @@ export function suppressClicksAfterDrag(container: HTMLElement): void {
     'click',
     event => {
       const isPointerClick = event.detail > 0;
-      if (isPointerClick && Math.abs(event.clientX - pointerDownX) > DRAG_THRESHOLD_PX)
+      if (isPointerClick && Math.abs(event.clientX - pointerDownX) > DRAG_THRESHOLD_PX) {
         event.stopPropagation();
+      }
     },
     {capture: true},
   );

@@ -24,7 +24,7 @@ export default defineConfig({
   cacheDir: '../build/vite',
   server: {host: '127.0.0.1'},
   // The browser tests use a build.
-  build: {outDir: '../build/preview', emptyOutDir: true, chunkSizeWarningLimit: Infinity},
+  build: {outDir: '../build/preview', emptyOutDir: true},
   // op-sqlite's worker imports this module only under Metro.
   worker: {format: 'es', rolldownOptions: {external: [/opsqlite-web-wasm-asset/]}},
   plugins: [react(), workletsPlugin],
