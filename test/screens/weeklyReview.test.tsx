@@ -37,6 +37,15 @@ describe('the review', () => {
     expect(screen.queryAllByText(/^Last week’s score/)).toHaveLength(expectedCount);
   });
 
+  test('waits for the answer to a break offer', async () => {
+    await renderReview([2, 2, 0, 0]);
+    expect(queryButton('Dismiss weekly review')).toBeNull();
+
+    await pressButton('No thanks');
+
+    expect(getButton('Dismiss weekly review')).toBeOnTheScreen();
+  });
+
   test('does not appear after a week without a score', async () => {
     await renderReview([], {now: '2027-01-04 08:00'});
 
@@ -85,7 +94,7 @@ describe('a suggestion', () => {
   test.each(['Keep 3 a week for Running', 'Dismiss weekly review'])(
     'returns four weeks after "%s"',
     async label => {
-      const app = await renderReview();
+      const app = await renderReview([2, 1, 2, 2, 2, 1, 2, 2]);
       await pressButton(label);
 
       await app.setTime('2027-02-28 08:00');

@@ -1,3 +1,4 @@
+import dropRightWhile from 'lodash/dropRightWhile';
 import type {Activity} from '../../domain/activity';
 import {type Assignment, findAssignment} from '../../domain/activityResult';
 import {addDays, type LocalDate} from '../../domain/localDate';
@@ -119,9 +120,10 @@ export function listHistoryItems(
     else appendEmptyWeek(items, summary, filter);
   }
   // The list ends with the oldest match, or without a filter, with the oldest week that has a score.
-  const lastItem = items.at(-1);
-  if (lastItem?.kind === 'emptyWeeks' && (isFilterActive(filter) || lastItem.weekScore === null)) items.pop();
-  return items;
+  return dropRightWhile(
+    items,
+    item => item.kind === 'emptyWeeks' && (isFilterActive(filter) || item.weekScore === null),
+  );
 }
 
 export function hasHistoryBefore(store: AppStore, week: Week): boolean {
