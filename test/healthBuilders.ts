@@ -21,7 +21,7 @@ export interface RawSample<Value = number> {
   endDate: string;
 }
 
-export const WATCH_SOURCE = {sourceId: 'com.apple.health.watch', sourceName: 'Apple Watch'};
+const WATCH_SOURCE = {sourceId: 'com.apple.health.watch', sourceName: 'Apple Watch'};
 export const STRAVA_SOURCE = {sourceId: 'com.strava.stravaride', sourceName: 'Strava'};
 export const GARMIN_SOURCE = {sourceId: 'com.garmin.connect.mobile', sourceName: 'Garmin'};
 

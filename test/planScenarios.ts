@@ -32,7 +32,7 @@ function getDate(day: number) {
   return addDays(WEEK.startDate, day);
 }
 
-export function buildPlanInput(scenario: PlanScenario): WeekPlanInput {
+function buildPlanInput(scenario: PlanScenario): WeekPlanInput {
   const today = getDate(scenario.today);
   const timelines = scenario.goals.map(({types, perWeek, pausedDays = []}, index) =>
     buildTimeline(

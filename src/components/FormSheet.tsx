@@ -1,4 +1,4 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {CommonActions, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {type ComponentRef, type ReactNode, useLayoutEffect, useRef, useState} from 'react';
 import {Keyboard, type ScrollView} from 'react-native';
 import {SAVE_ERROR} from '../format/errorText';
@@ -54,7 +54,8 @@ export function FormSheet<Errors>({
     try {
       await write();
       statusRef.current = 'written';
-      navigation.goBack();
+      // A plain goBack would close the top sheet, which a link may have opened in the meantime.
+      navigation.dispatch(state => ({...CommonActions.goBack(), target: state.key}));
     } catch {
       statusRef.current = 'editing';
       setHasWriteFailed(true);

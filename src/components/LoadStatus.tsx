@@ -13,7 +13,14 @@ export function LoadStatus({hasFailed, onRetry}: {hasFailed: boolean; onRetry: (
   const colors = useColors();
   useAnnouncement(hasFailed ? LOAD_ERROR : undefined);
   if (!hasFailed) {
-    return <ActivityIndicator aria-label="Loading" color={colors.secondaryText} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading"
+        color={colors.secondaryText}
+        style={styles.spinner}
+      />
+    );
   }
   return (
     <EmptyState icon={CircleAlert} title={LOAD_ERROR} message="Nothing has been changed.">

@@ -52,6 +52,7 @@ export function NumberStepper({
       <TextInput
         aria-label={label}
         keyboardType="number-pad"
+        returnKeyType="done"
         selectTextOnFocus
         maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
         value={text}

@@ -1,7 +1,7 @@
 import mean from 'lodash/mean';
 import type {GoalTargets} from './goal';
 
-export const MINIMUM_CREDIT = 0.7;
+const MINIMUM_CREDIT = 0.7;
 
 // Larger than the floating-point error of any week's sum, so that an exact tie always rounds up.
 const ROUNDING_TOLERANCE = 1e-9;

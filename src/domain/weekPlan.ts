@@ -5,7 +5,7 @@ import {buildPlanConstraints, type PlanConstraints, type WeekPlanInput} from './
 import {distributeSessions} from './planSearch';
 import {listWeekDates} from './week';
 
-export interface PlannedSession {
+interface PlannedSession {
   goalId: string;
   date: LocalDate;
 }

@@ -18,9 +18,9 @@ import {useNavigationTheme} from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-function DoneButton(): ReactNode {
+function CloseButton({label}: {label: 'Cancel' | 'Done'}): ReactNode {
   const navigation = useNavigation();
-  return <HeaderButton label="Done" isPrimary onPress={() => navigation.goBack()} />;
+  return <HeaderButton label={label} isPrimary={label === 'Done'} onPress={() => navigation.goBack()} />;
 }
 
 export function RootNavigator(): ReactNode {
@@ -53,7 +53,8 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen
                 name="LogActivity"
                 component={LogActivityScreen}
-                options={{title: 'Log activity'}}
+                // The form replaces this button once its defaults have loaded.
+                options={{title: 'Log activity', headerLeft: () => <CloseButton label="Cancel" />}}
               />
               <Stack.Screen
                 name="EditActivity"
@@ -71,7 +72,7 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen
                 name="ScoreExplanation"
                 component={ScoreExplanationScreen}
-                options={{title: 'Your score', headerRight: () => <DoneButton />}}
+                options={{title: 'Your score', headerRight: () => <CloseButton label="Done" />}}
               />
             </Stack.Group>
           </>

@@ -5,11 +5,7 @@ import type {Database, ReplaceableDatabaseFile} from '../services/Database';
 import {createSqliteDatabase, type SqliteConnection} from './sqliteDatabase';
 
 /** op-sqlite's `openAsync`, which creates the `location` directory when it does not exist. */
-export type OpenAsync = (options: {
-  name: string;
-  location: string;
-  readOnly: boolean;
-}) => Promise<SqliteConnection>;
+type OpenAsync = (options: {name: string; location: string; readOnly: boolean}) => Promise<SqliteConnection>;
 
 export interface SqliteDatabaseFileOptions {
   openAsync: OpenAsync;

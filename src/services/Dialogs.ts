@@ -11,7 +11,7 @@ export interface Option<Value> {
   value: Value;
 }
 
-export interface Choice<Value> {
+interface Choice<Value> {
   title: string;
   message?: string;
   options: Option<Value>[];

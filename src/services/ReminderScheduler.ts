@@ -1,4 +1,4 @@
-export interface Reminder {
+interface Reminder {
   /** Epoch milliseconds. */
   fireAt: number;
   title: string;

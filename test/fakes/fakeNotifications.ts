@@ -8,7 +8,7 @@ const MAX_PENDING_COUNT = 64;
 /** `prompting` is iOS's `notDetermined` while the permission prompt is on screen. */
 export type NotificationPermission = 'notDetermined' | 'prompting' | 'authorized' | 'denied';
 
-export type PendingNotification = Required<LocalNotification> & {id: number};
+type PendingNotification = Required<LocalNotification> & {id: number};
 
 export interface FakeNotifications extends NotificationsLibrary {
   getPermission: () => NotificationPermission;

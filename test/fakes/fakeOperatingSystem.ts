@@ -10,11 +10,12 @@ export interface FakeOperatingSystem extends OperatingSystem {
 export function createFakeOperatingSystem(launchUrl: string | null = null): FakeOperatingSystem {
   const foregrounds = createEmitter();
   const urls = createEmitter<string>();
+  const pendingLaunchUrls = [launchUrl];
   let hasOpenedSettings = false;
 
   return {
     subscribeToForeground: foregrounds.subscribe,
-    getLaunchUrl: async () => launchUrl,
+    getLaunchUrl: async () => pendingLaunchUrls.pop() ?? null,
     subscribeToUrls: urls.subscribe,
     async openSettings() {
       hasOpenedSettings = true;

@@ -1,14 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createPauseInterval} from '../../src/domain/pauseInterval';
 import {buildActivity, buildGoal} from '../builders';
-import {
-  fillField,
-  openGoal,
-  openTab,
-  performRowAction,
-  pressButton,
-  pressCheckbox,
-} from '../interactions';
+import {fillField, openGoal, openTab, performRowAction, pressButton, pressCheckbox} from '../interactions';
 import {renderApp} from '../renderApp';
 
 const NOW = '2027-01-07 12:00';

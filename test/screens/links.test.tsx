@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildStrengthGoal} from '../builders';
+import {buildActivity, buildStrengthGoal} from '../builders';
 import {fillField, getButton, openTab, pressButton} from '../interactions';
 import {renderApp} from '../renderApp';
 
@@ -81,4 +81,19 @@ test('the today link asks before it discards a changed form', async () => {
   await app.answerDialog('Keep editing');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Windy');
+});
+
+test('a form that finishes saving closes itself, and not the form of a link that arrived meanwhile', async () => {
+  const app = await renderApp({
+    now: '2027-01-04 12:00',
+    activities: [buildActivity('2027-01-04 07:00', {goalId: null})],
+  });
+  await pressButton('Create your first goal');
+  await pressButton(/^Easy runs/);
+  await pressButton('Save');
+
+  await app.openUrl(LOG_URL);
+  await app.answerDialog('Assign');
+
+  expect(readForm()).toEqual(['Running', '30']);
 });
