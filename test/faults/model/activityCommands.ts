@@ -8,7 +8,7 @@ import {getDate, getMidnightMs, MINUTE_MS} from './calendar';
 import {defineWrite, indexArbitrary, selectGoal, selectItem} from './command';
 import {createId, type Model, type ModelActivity} from './Model';
 import {acceptsActivity, calculateWeek, findAssignedGoalId, listPossibleDuplicates} from './reference';
-import {getToday} from './verifyApp';
+import {getToday} from './verification';
 
 const MINUTES_PER_DAY = 1440;
 

@@ -3,7 +3,7 @@ import cloneDeep from 'lodash/cloneDeep';
 import type {Commit} from '../../../src/store/AppStore';
 import type {TestApp} from '../testApp';
 import type {Model, ModelGoal} from './Model';
-import {verifyLoadedWeeks} from './verifyApp';
+import {verifyLoadedWeeks} from './verification';
 
 /** One step of a sequence. It calls the app, and makes the same change to the model. */
 export interface Command {
@@ -25,7 +25,7 @@ export function defineCommand<Input>(
 
 /**
  * Defines a write by the user, which ends the Undo offer. `runWrite` resolves with the commit to offer next, or
- * with undefined when it has no target. A quarter of the writes are the retry of one whose COMMIT failed.
+ * with undefined for no offer. A quarter of the writes are the retry of one whose COMMIT failed.
  */
 export function defineWrite<Input>(
   name: string,

@@ -7,8 +7,9 @@ import {deleteAllData} from '../../../src/actions/deleteAllData';
 import {undoCommit} from '../../../src/actions/undo';
 import {relaunchApp, type TestApp} from '../testApp';
 import {defineCommand} from './command';
+import {importWorkouts} from './healthCommands';
 import {createEmptyData, type Model} from './Model';
-import {verifyRows} from './verifyApp';
+import {verifyRows} from './verification';
 
 export async function saveBackup(model: Model, app: TestApp): Promise<void> {
   expect(await backUpData(app)).toEqual({status: 'completed'});
@@ -51,19 +52,24 @@ const deleteAllCommand = defineCommand('deleteAllData', {}, async (model, app) =
 });
 
 // Undo restores the earlier data, and keeps what imports have added since.
-const undoCommand = defineCommand('undoCommit', {}, async (model, app) => {
-  if (!model.undo) return;
-  const {commit, earlierData} = model.undo;
-  await undoCommit(app, commit);
-  const importedActivities = model.data.activities.filter(activity => activity.source === 'health');
-  model.data = {
-    settings: {...earlierData.settings, ...pick(model.data.settings, 'healthConnected', 'lastImportAt')},
-    goals: earlierData.goals,
-    activities: unionBy(earlierData.activities, importedActivities, 'id'),
-  };
-  model.undo = undefined;
-  await verifyRows(model.data, app);
-});
+const undoCommand = defineCommand(
+  'undoCommit',
+  {isAfterImport: fc.boolean()},
+  async (model, app, {isAfterImport}) => {
+    if (!model.undo) return;
+    if (isAfterImport) await importWorkouts(model, app);
+    const {commit, earlierData} = model.undo;
+    await undoCommit(app, commit);
+    const importedActivities = model.data.activities.filter(activity => activity.source === 'health');
+    model.data = {
+      settings: {...earlierData.settings, ...pick(model.data.settings, 'healthConnected', 'lastImportAt')},
+      goals: earlierData.goals,
+      activities: unionBy(earlierData.activities, importedActivities, 'id'),
+    };
+    model.undo = undefined;
+    await verifyRows(model.data, app);
+  },
+);
 
 export const DATA_COMMANDS = [
   {weight: 7, arbitrary: undoCommand},

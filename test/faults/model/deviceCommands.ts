@@ -3,7 +3,7 @@ import {setTimeZone} from '../../time';
 import {relaunchApp} from '../testApp';
 import {DAY_MS, getMidnightMs, getWeekStartDate, MINUTE_MS, shiftDate} from './calendar';
 import {defineCommand} from './command';
-import {getToday, verifyHistory} from './verifyApp';
+import {getToday, verifyHistory} from './verification';
 
 // Havana skips midnight on 14 March 2027. Kiritimati and Honolulu show the same time on different dates.
 const TIME_ZONES = [

@@ -4,7 +4,7 @@ import {dismissSuggestion, dismissWeeklyReview} from '../../../src/actions/guida
 import {findWeeklyReview} from '../../../src/store/queries/today';
 import {defineWrite, indexArbitrary, selectGoal} from './command';
 import {createId} from './Model';
-import {getToday, verifyHistory} from './verifyApp';
+import {getToday, verifyHistory} from './verification';
 
 const COMPARED_WEEK_COUNT = 4;
 
@@ -24,7 +24,7 @@ const goalArbitraries = {
 export const createGoalCommand = defineWrite(
   'createGoal',
   goalArbitraries,
-  (model, app, {targets, ...fields}) => {
+  async (model, app, {targets, ...fields}) => {
     const id = createId(model, 'goal');
     model.data.goals.push({
       ...fields,
@@ -36,7 +36,9 @@ export const createGoalCommand = defineWrite(
       edits: [],
       pauses: [],
     });
-    return createGoal(app, id, {...fields, ...targets});
+    await createGoal(app, id, {...fields, ...targets});
+    // The UI offers no Undo here, and an import can assign workouts to the goal at any time.
+    return undefined;
   },
 );
 

@@ -70,10 +70,10 @@ const disconnectCommand = defineCommand('disconnectHealth', {}, async (model, ap
 });
 
 // The routine import also runs on foreground, so it does not end the Undo offer.
-const importCommand = defineCommand('importWorkouts', {}, async (model, app) => {
+export async function importWorkouts(model: Model, app: TestApp): Promise<void> {
   await app.importer.importWorkouts();
   await applyRoutineImport(model, app);
-});
+}
 
 const importOlderCommand = defineCommand('importOlderWorkouts', {}, async (model, app) => {
   await app.importer.importOlderWorkouts();
@@ -132,7 +132,7 @@ const addWorkoutCommand = defineCommand(
 
 export const HEALTH_COMMANDS = [
   {weight: 7, arbitrary: addWorkoutCommand},
-  {weight: 7, arbitrary: importCommand},
+  {weight: 7, arbitrary: defineCommand('importWorkouts', {}, importWorkouts)},
   {weight: 2, arbitrary: importOlderCommand},
   {weight: 2, arbitrary: connectCommand},
   {weight: 1, arbitrary: disconnectCommand},

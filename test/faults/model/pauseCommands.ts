@@ -11,7 +11,7 @@ import {getWeekStartDate, shiftDate} from './calendar';
 import {defineWrite, indexArbitrary, listExistingGoals, selectGoal, selectItem} from './command';
 import type {Model, ModelGoal} from './Model';
 import {coversDate} from './reference';
-import {getToday} from './verifyApp';
+import {getToday} from './verification';
 
 const spanArbitrary = fc.record({
   startOffset: fc.oneof(fc.integer({min: -3, max: 3}), fc.integer({min: -30, max: 14})),

@@ -12,7 +12,7 @@ import {connectCommand, connectHealth, HEALTH_COMMANDS} from './healthCommands';
 import {createModel, type Model} from './Model';
 import {PAUSE_COMMANDS} from './pauseCommands';
 import {SETTINGS_COMMANDS} from './settingsCommands';
-import {verifyHistory, verifyLoadedWeeks, verifyRows} from './verifyApp';
+import {verifyHistory, verifyLoadedWeeks, verifyRows} from './verification';
 
 const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 100);
 const TIMEOUT_MS = 120_000 + SEQUENCE_COUNT * 1000;

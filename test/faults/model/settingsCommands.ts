@@ -3,7 +3,7 @@ import {excludePlanDate} from '../../../src/actions/guidance';
 import {setReminderOn, setReminderTime} from '../../../src/actions/reminders';
 import {completeOnboarding, setWeekStartDay} from '../../../src/actions/settings';
 import {defineWrite} from './command';
-import {getToday} from './verifyApp';
+import {getToday} from './verification';
 
 const weekStartArbitraries = {weekStartDay: fc.integer({min: 1, max: 7})};
 
