@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import map from 'lodash/map';
-import pull from 'lodash/pull';
-import remove from 'lodash/remove';
 import sortBy from 'lodash/sortBy';
+import without from 'lodash/without';
 import * as actions from '../../../src/actions/pauses';
 import {createPauseInterval, type PauseDates} from '../../../src/domain/pauseInterval';
 import {type BreakOffer, searchBreakOffer} from '../../../src/store/queries/breakOffer';
@@ -23,20 +22,20 @@ function getPauseDates(app: TestApp, span: {startOffset: number; dayCount: numbe
   return {startDate, endDate: span.dayCount === null ? null : shiftDate(startDate, span.dayCount)};
 }
 
-/** Adds `pause`, merged with each pause that shares a date with it. */
-function addPause(goal: ModelGoal, pause: PauseDates): void {
-  const other = goal.pauses.find(
-    candidate => coversDate(candidate, pause.startDate) || coversDate(pause, candidate.startDate),
-  );
-  if (!other) {
-    goal.pauses = sortBy([...goal.pauses, pause], 'startDate');
-    return;
+/** Overlapping pauses merge, except a future one inside a current one without an end. `pauses` are sorted. */
+function mergePauses(pauses: PauseDates[], today: string): PauseDates[] {
+  const [first, second, ...laterPauses] = pauses;
+  if (!first || !second) return pauses;
+  const isScheduledInside = first.endDate === null && coversDate(first, today) && second.startDate > today;
+  if (isScheduledInside || !coversDate(first, second.startDate)) {
+    return [first, ...mergePauses([second, ...laterPauses], today)];
   }
-  pull(goal.pauses, other);
-  addPause(goal, {
-    startDate: coversDate(other, pause.startDate) ? other.startDate : pause.startDate,
-    endDate: pause.endDate !== null && coversDate(other, pause.endDate) ? other.endDate : pause.endDate,
-  });
+  const {endDate} = second.endDate !== null && coversDate(first, second.endDate) ? first : second;
+  return mergePauses([{startDate: first.startDate, endDate}, ...laterPauses], today);
+}
+
+function setPauses(app: TestApp, goal: ModelGoal, pauses: PauseDates[]): void {
+  goal.pauses = mergePauses(sortBy(pauses, 'startDate'), getToday(app));
 }
 
 function selectPause(model: Model, index: number) {
@@ -58,7 +57,7 @@ const addCommand = defineWrite(
   {goalCount: fc.integer({min: 1, max: 3}), span: spanArbitrary},
   (model, app, {goalCount, span}) => {
     const goals = listExistingGoals(model).slice(0, goalCount);
-    for (const goal of goals) addPause(goal, getPauseDates(app, span));
+    for (const goal of goals) setPauses(app, goal, [...goal.pauses, getPauseDates(app, span)]);
     return actions.addPauseInterval(app, map(goals, 'id'), getPauseDates(app, span));
   },
 );
@@ -70,8 +69,7 @@ const editCommand = defineWrite(
     const selected = selectPause(model, index);
     if (!selected) return;
     const {goal, pause} = selected;
-    pull(goal.pauses, pause);
-    addPause(goal, getPauseDates(app, span));
+    setPauses(app, goal, [...without(goal.pauses, pause), getPauseDates(app, span)]);
     return actions.editPauseInterval(app, createPauseInterval(goal.id, pause), getPauseDates(app, span));
   },
 );
@@ -83,7 +81,7 @@ const deleteCommand = defineWrite(
     const selected = selectPause(model, index);
     if (!selected) return;
     const {goal, pause} = selected;
-    pull(goal.pauses, pause);
+    setPauses(app, goal, without(goal.pauses, pause));
     return actions.deletePauseInterval(app, createPauseInterval(goal.id, pause));
   },
 );
@@ -91,7 +89,7 @@ const deleteCommand = defineWrite(
 const pauseCommand = defineWrite('pauseGoal', {index: indexArbitrary}, async (model, app, {index}) => {
   const goal = selectGoal(model, index);
   if (!goal) return;
-  addPause(goal, {startDate: getToday(app), endDate: null});
+  setPauses(app, goal, [...goal.pauses, {startDate: getToday(app), endDate: null}]);
   return actions.pauseGoal(app, goal.id);
 });
 
@@ -102,8 +100,12 @@ const resumeCommand = defineWrite('resumeGoals', {isNextWeek: fc.boolean()}, (mo
     : today;
   const goals = listExistingGoals(model);
   for (const goal of goals) {
-    const [pause] = remove(goal.pauses, candidate => coversDate(candidate, today));
-    if (pause && pause.startDate < endDate) addPause(goal, {startDate: pause.startDate, endDate});
+    const pauses = goal.pauses.map(pause => (coversDate(pause, today) ? {...pause, endDate} : pause));
+    setPauses(
+      app,
+      goal,
+      pauses.filter(pause => coversDate(pause, pause.startDate)),
+    );
   }
   return actions.resumeGoals(app, map(goals, 'id'), endDate);
 });
@@ -118,7 +120,7 @@ const answerOfferCommand = defineWrite(
     data.settings.breakOfferEndDate = endDate;
     if (!isAccepted) return actions.declineBreakOffer(app, offer);
     for (const goal of data.goals) {
-      if (goalIds.includes(goal.id)) addPause(goal, {startDate, endDate});
+      if (goalIds.includes(goal.id)) setPauses(app, goal, [...goal.pauses, {startDate, endDate}]);
     }
     return actions.acceptBreakOffer(app, offer);
   },

@@ -71,3 +71,17 @@ test('a session on the first day of a pause does not count before that day', asy
 
   expect(await loadWeekScore(context, '2027-01-11')).toBeNull();
 });
+
+test('a session on the first day of a pause does not count inside an earlier pause', async () => {
+  const context = await createTestContext({
+    now: '2027-01-20 12:00',
+    goals: [buildGoal()],
+    pauseIntervals: [
+      createPauseInterval('running', {startDate: '2027-01-05', endDate: null}),
+      createPauseInterval('running', {startDate: '2027-01-13', endDate: '2027-01-16'}),
+    ],
+    activities: [buildActivity('2027-01-13 07:00')],
+  });
+
+  expect(await loadWeekScore(context, '2027-01-11')).toBeNull();
+});
