@@ -2,12 +2,10 @@ import isEqual from 'lodash/isEqual';
 import {type GoalInput, goalInputSchema, pickTargets} from '../domain/goal';
 import {findWeekSnapshot} from '../domain/goalTimeline';
 import {createGoalWeekSnapshot} from '../domain/goalWeekSnapshot';
-import {getLocalDate} from '../domain/localDate';
-import {addWeeks} from '../domain/week';
+import {addDays, DAYS_PER_WEEK, getLocalDate} from '../domain/localDate';
 import type {Commit} from '../store/AppStore';
 import {listGoalActivities} from '../store/queries/goals';
 import {requireGoalTimeline} from '../store/queries/records';
-import {getContainingWeek} from '../store/queries/weeks';
 import type {ActionContext} from './ActionContext';
 
 /** The caller creates `goalId` once for each form, so that a repeated call stores one goal. */
@@ -38,11 +36,20 @@ export function editGoal(
     const {goal} = timeline;
     const editedGoal = {...goal, ...goalInputSchema.parse({...goal, ...input}), updatedAt: now};
 
-    const lastWeekStart = addWeeks(getContainingWeek(store, getLocalDate(now)), -1).startDate;
-    const hasNewTargets = !isEqual(pickTargets(goal), pickTargets(editedGoal));
-    const needsSnapshot = hasNewTargets && !findWeekSnapshot(timeline, lastWeekStart);
-    const goalWeekSnapshots = needsSnapshot ? [createGoalWeekSnapshot(goal, lastWeekStart)] : [];
-    return {put: {goals: [editedGoal], goalWeekSnapshots}};
+    // A week has ended when it starts on or before this date, for any weekStartDay that the user sets later.
+    const weekStart = addDays(getLocalDate(now), -DAYS_PER_WEEK);
+    // These remain from before the date moved back, and would override this edit.
+    const laterSnapshots = timeline.snapshots.filter(snapshot => snapshot.weekStart > weekStart);
+    if (laterSnapshots.length === 0 && isEqual(pickTargets(goal), pickTargets(editedGoal))) {
+      return {put: {goals: [editedGoal]}};
+    }
+
+    const endedTargets = pickTargets(findWeekSnapshot(timeline, weekStart) ?? goal);
+    const snapshot = createGoalWeekSnapshot({...goal, ...endedTargets}, weekStart);
+    return {
+      remove: {goalWeekSnapshots: laterSnapshots.map(({id}) => id)},
+      put: {goals: [editedGoal], goalWeekSnapshots: [snapshot]},
+    };
   });
 }
 

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {type Goal, goalTargetsSchema, pickTargets} from './goal';
 import {type LocalDate, localDateSchema} from './localDate';
 
-/** The targets of the week of `weekStart` and of every earlier week back to the previous snapshot. */
+/** The targets of each week that starts on or before `weekStart`, back to the previous snapshot. */
 export const goalWeekSnapshotSchema = goalTargetsSchema.safeExtend({
   id: z.string().min(1),
   goalId: z.string().min(1),

@@ -3,7 +3,7 @@ import type {Activity} from './activity';
 import type {GoalTargets} from './goal';
 import {existsInWeek, getWeekTargets, type GoalTimeline} from './goalTimeline';
 import {getLocalDate, type LocalDate} from './localDate';
-import {findFirstActiveDate} from './pauseInterval';
+import {findFirstActiveDate, isPausedOnDate} from './pauseInterval';
 import {calculateGoalScore, calculateSessionCredit, calculateWeekScore} from './score';
 import type {Week} from './week';
 
@@ -46,8 +46,11 @@ function hasUnpausedDay(
 ): boolean {
   const firstActiveDate = findFirstActiveDate(pauseIntervals, week.startDate);
   if (firstActiveDate !== null && firstActiveDate < week.endDate && firstActiveDate <= today) return true;
-  // For the score, the first day of a pause is not paused when it has a credited session.
-  return pauseIntervals.some(interval => countCreditedSessions(sessions, interval.startDate) > 0);
+  // For the score, a pause does not cover its first day when that day has a credited session.
+  return sessions.some(({date, credit}) => {
+    const earlierIntervals = pauseIntervals.filter(interval => interval.startDate < date);
+    return credit > 0 && date <= today && !isPausedOnDate(earlierIntervals, date);
+  });
 }
 
 function calculateGoalProgress(
