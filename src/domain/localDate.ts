@@ -9,6 +9,7 @@ dayjs.extend(utc);
 dayjs.extend(weekday);
 
 export const MS_PER_MINUTE = 60_000;
+export const MS_PER_UTC_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 
 /** A Gregorian `YYYY-MM-DD` date in the device's time zone. String order is date order. */
@@ -37,7 +38,9 @@ export function getLocalDate(epochMs: number): LocalDate {
 }
 
 export function getDayStartMs(date: LocalDate): number {
-  return dayjs(date).valueOf();
+  // Called twice per week, where dayjs is too slow on Hermes.
+  const utcDate = new Date(date);
+  return new Date(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate()).getTime();
 }
 
 /** Returns the instant of the local `HH:mm` time on `date`. */
@@ -51,12 +54,8 @@ export function getLocalTime(epochMs: number): string {
 }
 
 // Calendar arithmetic runs in UTC, where no day is shortened or repeated by daylight saving time.
-function formatUtcDate(day: dayjs.Dayjs): LocalDate {
-  return day.toISOString().slice(0, 'YYYY-MM-DD'.length);
-}
-
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return formatUtcDate(dayjs.utc(date).add(dayCount, 'day'));
+  return new Date(Date.parse(date) + dayCount * MS_PER_UTC_DAY).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
@@ -74,8 +73,7 @@ export function getIsoWeekday(date: LocalDate): number {
 
 /** Returns the latest date at or before `date` whose ISO weekday is `weekStartDay`. */
 export function getWeekStart(date: LocalDate, weekStartDay: number): LocalDate {
-  const day = dayjs.utc(date);
-  // weekday() counts from Sunday = 0, and a negative argument selects a day of the previous week.
-  const startWeekday = weekStartDay <= day.weekday() ? weekStartDay : weekStartDay - DAYS_PER_WEEK;
-  return formatUtcDate(day.weekday(startWeekday));
+  // weekday() returns 0 for Sunday, which equals ISO weekday 7 modulo DAYS_PER_WEEK.
+  const elapsedDayCount = (dayjs.utc(date).weekday() - weekStartDay + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDays(date, -elapsedDayCount);
 }
