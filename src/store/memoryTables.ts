@@ -1,11 +1,8 @@
 import range from 'lodash/range';
-import {createIndexes} from 'tinybase/indexes';
 import {createStore, type Row, type Store, type Tables as TinyBaseTables} from 'tinybase/store';
 import type {Activity} from '../domain/activity';
-import type {TimeRange} from '../domain/localDate';
+import {MS_PER_UTC_DAY, type TimeRange} from '../domain/localDate';
 import {type Changes, type Records, TABLE_NAMES, type TableName, type Tables} from './tables';
-
-const MS_PER_UTC_DAY = 86_400_000;
 
 /** Typed access to the TinyBase store that holds the loaded records. */
 export interface MemoryTables {
@@ -15,6 +12,8 @@ export interface MemoryTables {
   /** Returns the activities that start in `timeRange`, oldest first. */
   listActivities: (timeRange: TimeRange) => Activity[];
   applyChanges: (changes: Changes) => void;
+  /** Must be called after the persister has loaded `tinyBaseStore`. `applyChanges` then maintains the index. */
+  indexActivities: () => void;
 }
 
 // Activities are indexed by UTC day, which depends on neither the time zone nor the week start.
@@ -24,8 +23,7 @@ function getUtcDay(epochMs: number): number {
 
 // A record is one JSON cell. TinyBase drops a string cell that starts with U+FFFD, and its cost is per cell.
 function createRow(record: Records[TableName]): Row {
-  const json = JSON.stringify(record);
-  return 'startAt' in record ? {json, utcDay: getUtcDay(record.startAt)} : {json};
+  return {json: JSON.stringify(record)};
 }
 
 export function createTinyBaseTables(tables: Tables): TinyBaseTables {
@@ -39,24 +37,56 @@ export function createTinyBaseTables(tables: Tables): TinyBaseTables {
 
 export function createMemoryTables(): MemoryTables {
   const store = createStore();
-  const indexes = createIndexes(store).setIndexDefinition('activitiesByUtcDay', 'activities', 'utcDay');
+  // TinyBase's own indexes run a listener for each row, which doubles the time to load it.
+  const activityIdsByUtcDay = new Map<number, Set<string>>();
 
   function parseRow<Name extends TableName>(tableName: Name, id: string): Records[Name] {
     // Every row was written by createRow from a validated record of this table.
     return JSON.parse(store.getCell(tableName, id, 'json') as string) as Records[Name];
   }
 
+  function getRecord<Name extends TableName>(tableName: Name, id: string): Records[Name] | undefined {
+    return store.hasRow(tableName, id) ? parseRow(tableName, id) : undefined;
+  }
+
+  function listRecords<Name extends TableName>(tableName: Name): Records[Name][] {
+    return store.getRowIds(tableName).map(id => parseRow(tableName, id));
+  }
+
+  function addToIndex({id, startAt}: Activity): void {
+    const utcDay = getUtcDay(startAt);
+    const ids = activityIdsByUtcDay.get(utcDay) ?? new Set();
+    activityIdsByUtcDay.set(utcDay, ids.add(id));
+  }
+
+  function removeFromIndex(id: string): void {
+    const activity = getRecord('activities', id);
+    if (activity) activityIdsByUtcDay.get(getUtcDay(activity.startAt))?.delete(id);
+  }
+
+  /** Reads the replaced records, so it must run before `changes` reach the store. */
+  function updateIndex({clearAllTables, put, remove}: Changes): void {
+    if (clearAllTables) activityIdsByUtcDay.clear();
+    for (const id of remove?.activities ?? []) removeFromIndex(id);
+    for (const activity of put?.activities ?? []) {
+      removeFromIndex(activity.id);
+      addToIndex(activity);
+    }
+  }
+
   return {
     tinyBaseStore: store,
-    getRecord: (tableName, id) => (store.hasRow(tableName, id) ? parseRow(tableName, id) : undefined),
-    listRecords: tableName => store.getRowIds(tableName).map(id => parseRow(tableName, id)),
+    getRecord,
+    listRecords,
+    indexActivities: () => listRecords('activities').forEach(addToIndex),
     listActivities: ({startMs, endMs}) =>
       range(getUtcDay(startMs), getUtcDay(endMs) + 1)
-        .flatMap(utcDay => indexes.getSliceRowIds('activitiesByUtcDay', String(utcDay)))
+        .flatMap(utcDay => [...(activityIdsByUtcDay.get(utcDay) ?? [])])
         .map(id => parseRow('activities', id))
         .filter(activity => activity.startAt >= startMs && activity.startAt < endMs)
         .sort((first, second) => first.startAt - second.startAt || (first.id < second.id ? -1 : 1)),
     applyChanges: changes => {
+      updateIndex(changes);
       store.transaction(() => {
         if (changes.clearAllTables) store.delTables();
         for (const tableName of TABLE_NAMES) {

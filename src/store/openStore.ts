@@ -38,6 +38,7 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
   const cache = createRecordCache(memory);
   const persister = createSqlitePersister(memory.tinyBaseStore, database, loadedSinceMs);
   await persister.load();
+  memory.indexActivities();
   let earliestStartAt = await selectEarliestStartAt(database);
 
   function assertLoadedSince(startMs: number): void {
