@@ -15,7 +15,7 @@ async function selectRecords<Name extends TableName>(
   parameters: SqlValue[] = [],
 ): Promise<Records[Name][]> {
   const rows = await database.execute(`SELECT * FROM ${tableName} ${clauses}`, parameters);
-  return rows.map(row => ROW_CODECS[tableName].parse(row));
+  return rows.map(ROW_CODECS[tableName].decodeRow);
 }
 
 export function selectActivities(database: Database, {startMs, endMs}: TimeRange): Promise<Activity[]> {
@@ -23,6 +23,20 @@ export function selectActivities(database: Database, {startMs, endMs}: TimeRange
     startMs,
     endMs,
   ]);
+}
+
+export function selectGoalActivitiesBefore(
+  database: Database,
+  goalId: string,
+  endMs: number,
+): Promise<Activity[]> {
+  return selectRecords(database, 'activities', 'WHERE goalId = ? AND startAt < ?', [goalId, endMs]);
+}
+
+export async function selectVisibleActivityCount(database: Database, goalId: string): Promise<number> {
+  const sql = 'SELECT count(*) AS activityCount FROM activities WHERE goalId = ? AND NOT hidden';
+  const [row] = await database.execute(sql, [goalId]);
+  return z.number().parse(row?.activityCount);
 }
 
 /** Reads every table, but only the activities that start at or after `activitiesSinceMs`. */

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import type {Database} from '../services/Database';
 import type {OnProgress} from './OnProgress';
-import {ROW_CODECS, type RowCodec} from './rowCodecs';
+import {ROW_CODECS} from './rowCodecs';
 import {type Changes, type Records, TABLE_NAMES, type TableName} from './tables';
 import {runTransaction} from './transaction';
 
@@ -24,16 +24,10 @@ async function upsertRecords<Name extends TableName>(
   records: Records[Name][],
   onProgress?: OnProgress,
 ): Promise<void> {
-  const codec: RowCodec<Name> = ROW_CODECS[tableName];
+  const {columns, encodeRow} = ROW_CODECS[tableName];
   const batches = chunk(records, MAX_ROWS_PER_STATEMENT);
   for (const [batchIndex, batch] of batches.entries()) {
-    // The codec emits the keys of every row in the same order.
-    const rows = batch.map(record => codec.encode(record));
-    const sql = buildUpsertSql(tableName, Object.keys(rows[0] ?? {}), rows.length);
-    await database.execute(
-      sql,
-      rows.flatMap(row => Object.values(row)),
-    );
+    await database.execute(buildUpsertSql(tableName, columns, batch.length), batch.flatMap(encodeRow));
     onProgress?.((batchIndex + 1) / batches.length);
   }
 }
