@@ -4,7 +4,6 @@ import {findWeekSnapshot} from '../domain/goalTimeline';
 import {createGoalWeekSnapshot} from '../domain/goalWeekSnapshot';
 import {addDays, DAYS_PER_WEEK, getLocalDate} from '../domain/localDate';
 import type {Commit} from '../store/AppStore';
-import {listGoalActivities} from '../store/queries/goals';
 import {requireGoalTimeline} from '../store/queries/records';
 import type {ActionContext} from './ActionContext';
 
@@ -54,11 +53,11 @@ export function editGoal(
 }
 
 export async function deleteGoal({store, clock}: ActionContext, goalId: string): Promise<Commit> {
-  await store.loadAllActivities();
+  await store.loadGoalActivities(goalId);
   return store.commitChanges(() => {
     const now = clock.getNow();
     const goal = {...requireGoalTimeline(store, goalId).goal, updatedAt: now, deletedAt: now};
-    const activities = listGoalActivities(store, goalId).map(activity => ({
+    const activities = store.listGoalActivities(goalId).map(activity => ({
       ...activity,
       goalId: null,
       formerGoalId: goalId,

@@ -24,7 +24,7 @@ export interface AppStore {
   getSettings: () => Settings;
   /** Every goal, including deleted ones, oldest first. Returns the same array until a goal changes. */
   getGoalTimelines: () => GoalTimeline[];
-  /** Returns undefined when the activity does not exist or is outside the loaded range. */
+  /** Returns undefined when the activity does not exist or is not loaded. */
   getActivity: (id: string) => Activity | undefined;
   /** Oldest first, including hidden activities. Throws when `timeRange` starts before the loaded range. */
   listActivities: (timeRange: TimeRange) => Activity[];
@@ -32,14 +32,19 @@ export interface AppStore {
   getWeekActivities: (week: Week) => Activity[];
   /** In no particular order. Throws until `loadAllActivities` has resolved. */
   listAllActivities: () => Activity[];
+  /** In no particular order, including hidden activities. Throws until `loadGoalActivities` has resolved. */
+  listGoalActivities: (goalId: string) => Activity[];
 
   /** No stored activity starts before this instant. Infinity when none has been stored. */
   getEarliestStartAt: () => number;
   hasActivitiesLoadedSince: (date: LocalDate) => boolean;
   loadActivitiesSince: (date: LocalDate) => Promise<void>;
   loadAllActivities: () => Promise<void>;
+  /** Loads the goal's activities of any date. The loaded range stays the same. */
+  loadGoalActivities: (goalId: string) => Promise<void>;
 
   readLastManualActivity: () => Promise<Activity | undefined>;
+  readVisibleActivityCount: (goalId: string) => Promise<number>;
   /** The distinct `customLabel` values, most frequent first. */
   readCustomLabels: () => Promise<string[]>;
   /** Every stored record, with activities oldest first. */

@@ -13,7 +13,9 @@ import {
   selectAllTables,
   selectCustomLabels,
   selectEarliestStartAt,
+  selectGoalActivitiesBefore,
   selectLastManualActivity,
+  selectVisibleActivityCount,
 } from './sqlReads';
 import type {Changes} from './tables';
 import {createTaskQueue} from './taskQueue';
@@ -32,6 +34,7 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
   let loadedSinceMs = getDayStartMs(
     addDays(getLocalDate(now), -RECENT_DAY_COUNT - TIME_ZONE_MARGIN_DAY_COUNT),
   );
+  const loadedGoalIds = new Set<string>();
   let revision = 0;
   const enqueueTask = createTaskQueue();
   const memory = createMemoryTables();
@@ -82,14 +85,25 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
       assertLoadedSince(0);
       return memory.listRecords('activities');
     },
+    listGoalActivities(goalId) {
+      if (!loadedGoalIds.has(goalId)) throw new Error(`The activities of goalId ${goalId} are not loaded`);
+      return memory.listRecords('activities').filter(activity => activity.goalId === goalId);
+    },
 
     getEarliestStartAt: () => earliestStartAt,
     hasActivitiesLoadedSince: date => getDayStartMs(date) >= loadedSinceMs,
     loadActivitiesSince: date => enqueueTask(() => extendLoadedRange(getDayStartMs(date))),
     loadAllActivities: () => enqueueTask(() => extendLoadedRange(0)),
+    loadGoalActivities: goalId =>
+      enqueueTask(async () => {
+        const activities = await selectGoalActivitiesBefore(database, goalId, loadedSinceMs);
+        loadedGoalIds.add(goalId);
+        updateMemory({put: {activities}});
+      }),
 
     // Reads share the queue with writes, because the one connection would expose uncommitted rows.
     readLastManualActivity: () => enqueueTask(() => selectLastManualActivity(database)),
+    readVisibleActivityCount: goalId => enqueueTask(() => selectVisibleActivityCount(database, goalId)),
     readCustomLabels: () => enqueueTask(() => selectCustomLabels(database)),
     readAllTables: onProgress => enqueueTask(() => selectAllTables(database, onProgress)),
 
@@ -108,6 +122,7 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
         await persister.save({clearAllTables: true, put: tables}, onProgress);
         earliestStartAt = findEarliestStartAt(tables.activities);
         const activities = tables.activities?.filter(activity => activity.startAt >= loadedSinceMs);
+        loadedGoalIds.clear();
         updateMemory({clearAllTables: true, put: {...tables, activities}});
       }),
 
