@@ -4,7 +4,7 @@ import type {Goal} from '../domain/goal';
 import {getLocalDate, type LocalDate} from '../domain/localDate';
 import {formatActivityCount} from '../format/activityText';
 import {formatCount} from '../format/numberText';
-import {findLoweredResumeScore, listGoalActivities} from '../store/queries/goals';
+import {findLoweredResumeScore} from '../store/queries/goals';
 import {getContainingWeek} from '../store/queries/weeks';
 import {useAppContext} from './useAppContext';
 import {useSetToast} from './useSetToast';
@@ -49,9 +49,9 @@ export function useGoalCommands(): GoalCommands {
   }
 
   async function requestDelete(goal: Goal): Promise<boolean> {
-    // The count in the confirmation covers the whole history.
-    if (!(await reportWrite(store.loadAllActivities()))) return false;
-    const activityCount = listGoalActivities(store, goal.id).filter(activity => !activity.hidden).length;
+    const pendingCount = store.readVisibleActivityCount(goal.id);
+    if (!(await reportWrite(pendingCount))) return false;
+    const activityCount = await pendingCount;
     const isConfirmed = await dialogs.confirmAction({
       title: `Delete “${goal.name}”?`,
       message: `${formatActivityCount(activityCount)} will become Unassigned. Earlier weeks keep their scores.`,

@@ -30,8 +30,6 @@ export interface AppStore {
   listActivities: (timeRange: TimeRange) => Activity[];
   /** Like `listActivities`, but returns the same array until one of the week's activities changes. */
   getWeekActivities: (week: Week) => Activity[];
-  /** In no particular order. Throws until `loadAllActivities` has resolved. */
-  listAllActivities: () => Activity[];
   /** In no particular order, including hidden activities. Throws until `loadGoalActivities` has resolved. */
   listGoalActivities: (goalId: string) => Activity[];
 
@@ -39,7 +37,6 @@ export interface AppStore {
   getEarliestStartAt: () => number;
   hasActivitiesLoadedSince: (date: LocalDate) => boolean;
   loadActivitiesSince: (date: LocalDate) => Promise<void>;
-  loadAllActivities: () => Promise<void>;
   /** Loads the goal's activities of any date. The loaded range stays the same. */
   loadGoalActivities: (goalId: string) => Promise<void>;
 

@@ -81,10 +81,6 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
       assertLoadedSince(week.startMs);
       return cache.getWeekActivities(week);
     },
-    listAllActivities() {
-      assertLoadedSince(0);
-      return memory.listRecords('activities');
-    },
     listGoalActivities(goalId) {
       if (!loadedGoalIds.has(goalId)) throw new Error(`The activities of goalId ${goalId} are not loaded`);
       return memory.listRecords('activities').filter(activity => activity.goalId === goalId);
@@ -93,7 +89,6 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
     getEarliestStartAt: () => earliestStartAt,
     hasActivitiesLoadedSince: date => getDayStartMs(date) >= loadedSinceMs,
     loadActivitiesSince: date => enqueueTask(() => extendLoadedRange(getDayStartMs(date))),
-    loadAllActivities: () => enqueueTask(() => extendLoadedRange(0)),
     loadGoalActivities: goalId =>
       enqueueTask(async () => {
         const activities = await selectGoalActivitiesBefore(database, goalId, loadedSinceMs);

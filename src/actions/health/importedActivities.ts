@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import type {Activity} from '../../domain/activity';
-import {selectGoalId} from '../../domain/assignment';
+import {acceptsActivity, selectGoalId} from '../../domain/assignment';
 import {getDuplicateSearchRange} from '../../domain/health/duplicates';
 import {createNewActivities} from '../../domain/health/newActivities';
 import type {HealthWorkout} from '../../domain/health/workout';
@@ -36,7 +36,8 @@ function assignGoals({store, clock}: ActionContext, newActivities: Activity[]): 
       week = getContainingWeek(store, getLocalDate(activity.startAt));
       weekActivities = store.listActivities(week);
     }
-    const summary = summarizeWeek(store.getGoalTimelines(), weekActivities, week, today);
+    const timelines = store.getGoalTimelines().filter(({goal}) => acceptsActivity(goal, activity));
+    const summary = summarizeWeek(timelines, weekActivities, week, today);
     const assignedActivity = {...activity, goalId: selectGoalId(activity, summary)};
     weekActivities.push(assignedActivity);
     assignedActivities.push(assignedActivity);

@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import isEqual from 'lodash/isEqual';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ActivityRow} from '../../components/ActivityRow';
 import {Separator} from '../../components/Card';
@@ -12,7 +13,7 @@ import type {ActivityItem} from '../../store/queries/history';
 import {RADIUS, SPACING} from '../../theme/layout';
 
 /** One slice of a week's card. The list recycles rows singly, so each draws its own corners. */
-export function ActivityCell({item}: {item: ActivityItem}): ReactNode {
+export const ActivityCell = memo(function ActivityCell({item}: {item: ActivityItem}): ReactNode {
   const {activity, assignment, isFirstInWeek, isLastInWeek} = item;
   const colors = useColors();
   const pair = useQuery(store => findDuplicatePair(store, activity));
@@ -30,7 +31,7 @@ export function ActivityCell({item}: {item: ActivityItem}): ReactNode {
       )}
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   first: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},

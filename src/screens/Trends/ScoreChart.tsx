@@ -1,5 +1,6 @@
+import isEqual from 'lodash/isEqual';
 import Pause from 'lucide-react-native/icons/pause';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ChartBar} from '../../components/ChartBar';
 import {Icon} from '../../components/Icon';
@@ -17,7 +18,7 @@ const CHART_HEIGHT = 120;
 // Leaves gaps between the bars on the narrowest iPhone.
 const TOTAL_BAR_WIDTH = 216;
 
-export function ScoreChart({summaries}: {summaries: WeekSummary[]}): ReactNode {
+export const ScoreChart = memo(function ScoreChart({summaries}: {summaries: WeekSummary[]}): ReactNode {
   const colors = useColors();
   const today = useToday();
   const barWidth = Math.floor(TOTAL_BAR_WIDTH / summaries.length);
@@ -50,7 +51,7 @@ export function ScoreChart({summaries}: {summaries: WeekSummary[]}): ReactNode {
       </View>
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   bars: {flexDirection: 'row', marginTop: SPACING.sm, paddingRight: SCORE_LABEL_WIDTH},

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
+import isEqual from 'lodash/isEqual';
 import Pause from 'lucide-react-native/icons/pause';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {isPausedWeek, type WeekSummary} from '../../domain/weekSummary';
@@ -25,7 +26,7 @@ function WeekCell({summary}: {summary: WeekSummary}): ReactNode {
   );
 }
 
-export function YearGrid({summaries}: {summaries: WeekSummary[]}): ReactNode {
+export const YearGrid = memo(function YearGrid({summaries}: {summaries: WeekSummary[]}): ReactNode {
   return (
     <View>
       {chunk(summaries, WEEKS_PER_ROW).map((rowSummaries, rowIndex) => (
@@ -40,7 +41,7 @@ export function YearGrid({summaries}: {summaries: WeekSummary[]}): ReactNode {
       <WeekAxis summaries={summaries} />
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},

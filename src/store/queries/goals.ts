@@ -36,11 +36,6 @@ export function listAssignableActivities(store: AppStore, goalId: string, today:
   );
 }
 
-/** Includes hidden activities. Requires `loadAllActivities`. */
-export function listGoalActivities(store: AppStore, goalId: string): Activity[] {
-  return store.listAllActivities().filter(activity => activity.goalId === goalId);
-}
-
 /**
  * Returns this week's score after a mid-week resume of `goalIds`, or null when resuming would not lower it.
  * A week without a score is lowered by any score below 100.
