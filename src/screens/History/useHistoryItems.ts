@@ -9,7 +9,7 @@ import {
   type HistoryFilter,
   type HistoryItem,
   listHistoryItems,
-  listPageWeeks,
+  listFirstPageWeeks,
   loadNextPage,
 } from '../../store/queries/history';
 
@@ -28,7 +28,7 @@ interface HistoryItems {
 export function useHistoryItems(currentWeek: Week, filter: HistoryFilter): HistoryItems {
   const {store} = useAppContext();
   const isSubscribed = useIsFocused();
-  const [weeks, setWeeks] = useState(() => listPageWeeks(currentWeek));
+  const [weeks, setWeeks] = useState(() => listFirstPageWeeks(currentWeek));
   const [targetItemCount, setTargetItemCount] = useState(REQUESTED_ITEM_COUNT);
   const oldestWeek = weeks.at(-1) ?? currentWeek;
 
@@ -38,9 +38,9 @@ export function useHistoryItems(currentWeek: Week, filter: HistoryFilter): Histo
 
   const appendNextPage = useCallback(async () => {
     if (!needsNextPage) return;
-    const page = await loadNextPage(store, oldestWeek);
+    const page = await loadNextPage(store, oldestWeek, weeks.length);
     setWeeks(current => (current.at(-1) === oldestWeek ? [...current, ...page] : current));
-  }, [store, needsNextPage, oldestWeek]);
+  }, [store, needsNextPage, oldestWeek, weeks.length]);
   const {status, retryLoad} = useAsyncResult(appendNextPage);
 
   return {

@@ -8,7 +8,10 @@ import type {AppStore} from '../AppStore';
 import {DUPLICATE_MARGIN_DAY_COUNT} from './duplicates';
 import {getWeekSummary} from './weeks';
 
-const PAGE_WEEK_COUNT = 8;
+const MIN_PAGE_WEEK_COUNT = 8;
+
+// Each page rebuilds the list, so pages grow with it to keep the total work linear.
+const PAGE_GROWTH_RATIO = 1 / 6;
 
 /** An undefined field matches every activity. A null `goalId` matches Unassigned. */
 export interface HistoryFilter {
@@ -131,13 +134,19 @@ export function hasHistoryBefore(store: AppStore, week: Week): boolean {
   return Math.min(store.getEarliestStartAt(), firstGoalCreatedAt) < week.startMs;
 }
 
-/** Returns the page of weeks that starts with `newestWeek`, newest first. */
-export function listPageWeeks(newestWeek: Week): Week[] {
-  return listWeeks(newestWeek, PAGE_WEEK_COUNT).reverse();
+/** Newest first. Launch has loaded these weeks. */
+export function listFirstPageWeeks(currentWeek: Week): Week[] {
+  return listWeeks(currentWeek, MIN_PAGE_WEEK_COUNT).reverse();
 }
 
-export async function loadNextPage(store: AppStore, oldestListedWeek: Week): Promise<Week[]> {
-  const {startDate} = addWeeks(oldestListedWeek, -PAGE_WEEK_COUNT);
+/** Loads and returns the weeks that follow `oldestListedWeek`, newest first. */
+export async function loadNextPage(
+  store: AppStore,
+  oldestListedWeek: Week,
+  listedWeekCount: number,
+): Promise<Week[]> {
+  const weekCount = Math.max(MIN_PAGE_WEEK_COUNT, Math.round(listedWeekCount * PAGE_GROWTH_RATIO));
+  const {startDate} = addWeeks(oldestListedWeek, -weekCount);
   await store.loadActivitiesSince(addDays(startDate, -DUPLICATE_MARGIN_DAY_COUNT));
-  return listPageWeeks(addWeeks(oldestListedWeek, -1));
+  return listWeeks(addWeeks(oldestListedWeek, -1), weekCount).reverse();
 }
