@@ -13,11 +13,11 @@ export function formatRecommendation(recommendation: Recommendation): string {
       return 'Goal met, optional easy session';
     case 'todayMatters': {
       const duration = formatMinuteRange(recommendation.minMinutes, recommendation.maxMinutes);
-      return `Today matters. ${duration} ${recommendation.isOnPace ? 'today keeps you on pace' : 'still counts'}.`;
+      return `Today matters.\n${duration} ${recommendation.isOnPace ? 'today keeps you on pace' : 'still counts'}.`;
     }
     case 'flexible': {
       const {remainingDayCount, suggestedMinutes} = recommendation;
-      return `Flexible, any of the next ${remainingDayCount} days. ${suggestedMinutes} min suggested.`;
+      return `Flexible, any of the next ${remainingDayCount} days.\n${suggestedMinutes} min suggested.`;
     }
   }
 }
