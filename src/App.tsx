@@ -6,6 +6,7 @@ import {ActivitiesLoader} from './components/ActivitiesLoader';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {ToastProvider} from './components/ToastProvider';
 import {addDays} from './domain/localDate';
+import {createDoubleTapGuard} from './hooks/doubleTapGuard';
 import {AppContext} from './hooks/useAppContext';
 import {useAutomaticImport} from './hooks/useAutomaticImport';
 import {useOpenStore} from './hooks/useOpenStore';
@@ -35,7 +36,12 @@ function AppContent(): ReactNode {
 function OpenedApp({store}: {store: AppStore}): ReactNode {
   const services = useServices();
   const context = useMemo(
-    () => ({...services, store, healthImporter: createHealthImporter({...services, store})}),
+    () => ({
+      ...services,
+      store,
+      healthImporter: createHealthImporter({...services, store}),
+      guardDoubleTap: createDoubleTapGuard(),
+    }),
     [services, store],
   );
   return (

@@ -5,6 +5,9 @@ type Name = string | RegExp;
 // Long enough for animation frames and zero-delay timers, and shorter than any timeout of the app.
 const SETTLE_TIME_MS = 50;
 
+/** A tap after this delay is not part of a double tap. */
+export const DISTINCT_TAP_DELAY_MS = 1000;
+
 /** Runs the pending promises and the timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = SETTLE_TIME_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));

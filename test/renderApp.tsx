@@ -11,7 +11,7 @@ import {createFakeFiles} from './fakes/fakeFiles';
 import {createFakeHealthKit, type HealthKitMode, type HealthRecords} from './fakes/fakeHealthKit';
 import {createFakeNotifications} from './fakes/fakeNotifications';
 import {createFakeOperatingSystem} from './fakes/fakeOperatingSystem';
-import {advanceTime} from './interactions';
+import {advanceTime, DISTINCT_TAP_DELAY_MS} from './interactions';
 import {createTestDevice, type InitialState, launchStore} from './testContext';
 import {parseLocalTime} from './time';
 
@@ -71,7 +71,10 @@ export async function createApp({
       await launchApp();
     },
     answerDialog: (label: string) => emitEvent(() => services.dialogs.pressButton(label)),
-    setTime: (localTime: string) => emitEvent(() => device.clock.setNow(parseLocalTime(localTime))),
+    async setTime(localTime: string) {
+      await emitEvent(() => device.clock.setNow(parseLocalTime(localTime)));
+      await advanceTime(DISTINCT_TAP_DELAY_MS);
+    },
     enterForeground: () => emitEvent(services.operatingSystem.emitForeground),
     openUrl: (url: string) => emitEvent(() => services.operatingSystem.emitUrl(url)),
     /** Reads the committed rows through a second connection. */

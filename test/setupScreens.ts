@@ -4,3 +4,6 @@ jest.mock(
 );
 
 jest.useFakeTimers();
+
+// The app logs each failure that it reports to the user, and many tests inject one.
+jest.spyOn(console, 'warn').mockReturnValue();

@@ -1,5 +1,4 @@
 import {
-  type Activity,
   type ActivityInput,
   createManualActivity,
   listInvalidActivityFields,
@@ -9,7 +8,7 @@ import {selectGoalId} from '../domain/assignment';
 import {getLocalDate} from '../domain/localDate';
 import type {AppStore, Commit} from '../store/AppStore';
 import {listAssignableActivities} from '../store/queries/goals';
-import {requireActivity, requireGoalTimeline} from '../store/queries/records';
+import {requireActivity, requireGoalTimeline, requireManualActivity} from '../store/queries/records';
 import {getContainingWeek, getWeekSummary} from '../store/queries/weeks';
 import type {ActionContext} from './ActionContext';
 
@@ -28,12 +27,6 @@ function assertInputValid({store, clock}: ActionContext, input: ActivityInput, s
     throw new Error(`ActivityInput has invalid fields: ${invalidFields.join(', ')}`);
   }
   assertGoalAssignable(store, input.goalId);
-}
-
-function requireManualActivity(store: AppStore, activityId: string): Activity {
-  const activity = requireActivity(store, activityId);
-  if (activity.source !== 'manual') throw new Error(`activityId ${activityId} has source ${activity.source}`);
-  return activity;
 }
 
 /** The caller creates `activityId` once for each form, so that a repeated call stores one activity. */
@@ -63,7 +56,9 @@ export function editActivity(
   return context.store.commitChanges(() => {
     const activity = requireManualActivity(context.store, activityId);
     assertInputValid(context, input, activity.startAt);
-    return {put: {activities: [{...setActivityGoal(activity, input.goalId), ...input}]}};
+    const assignedActivity =
+      input.goalId === activity.goalId ? activity : setActivityGoal(activity, input.goalId);
+    return {put: {activities: [{...assignedActivity, ...input}]}};
   });
 }
 

@@ -16,7 +16,7 @@ import {Button, ButtonRow} from './Button';
 export function DuplicateFlag({activity, pair}: {activity: Activity; pair: DuplicatePair}): ReactNode {
   const context = useAppContext();
   const {formatTime} = useDateFormats();
-  const {reportUndoableWrite} = useWriteFeedback();
+  const {runUndoableWrite} = useWriteFeedback();
   const {manualActivity, healthActivity} = pair;
   const otherText =
     activity.source === 'manual'
@@ -24,12 +24,12 @@ export function DuplicateFlag({activity, pair}: {activity: Activity; pair: Dupli
       : `your ${formatTime(manualActivity.startAt)} entry`;
 
   function handleHide(): void {
-    void reportUndoableWrite(setActivityHidden(context, activity.id, true), 'Activity hidden');
+    void runUndoableWrite(() => setActivityHidden(context, activity.id, true), 'Activity hidden');
   }
 
   function handleKeepBoth(): void {
-    void reportUndoableWrite(
-      dismissDuplicateFlag(context, manualActivity.id, healthActivity.id),
+    void runUndoableWrite(
+      () => dismissDuplicateFlag(context, manualActivity.id, healthActivity.id),
       'Both kept',
     );
   }

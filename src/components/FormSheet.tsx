@@ -56,7 +56,8 @@ export function FormSheet<Errors>({
       statusRef.current = 'written';
       // A plain goBack would close the top sheet, which a link may have opened in the meantime.
       navigation.dispatch(state => ({...CommonActions.goBack(), target: state.key}));
-    } catch {
+    } catch (error) {
+      console.warn('Write failed', error);
       statusRef.current = 'editing';
       setHasWriteFailed(true);
       revealBanner();

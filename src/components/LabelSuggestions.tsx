@@ -4,7 +4,7 @@ import {suggestLabels} from '../domain/labelSuggestions';
 import {useAppContext} from '../hooks/useAppContext';
 import {useAsyncResult} from '../hooks/useAsyncResult';
 import {useQuery} from '../hooks/useQuery';
-import {listExistingTimelines} from '../store/queries/records';
+import {listGoalActivityTypes} from '../store/queries/records';
 import {LAYOUT_STYLES} from '../theme/layout';
 import {Chip} from './Chip';
 
@@ -16,7 +16,7 @@ interface LabelSuggestionsProps {
 
 export function LabelSuggestions({typedText, excludedLabels, onSelect}: LabelSuggestionsProps): ReactNode {
   const {store} = useAppContext();
-  const goalLabels = useQuery(() => listExistingTimelines(store).flatMap(({goal}) => goal.activityTypes));
+  const goalLabels = useQuery(listGoalActivityTypes);
   const history = useAsyncResult(store.readCustomLabels);
   const usedLabels = [...goalLabels, ...(history.status === 'resolved' ? history.value : [])];
   const labels = suggestLabels(typedText, usedLabels, excludedLabels);

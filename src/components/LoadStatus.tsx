@@ -1,13 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {LOAD_ERROR} from '../format/errorText';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useColors} from '../hooks/useColors';
 import {SPACING} from '../theme/layout';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
-
-const LOAD_ERROR = 'Couldn’t load your activities';
 
 export function LoadStatus({hasFailed, onRetry}: {hasFailed: boolean; onRetry: () => void}): ReactNode {
   const colors = useColors();

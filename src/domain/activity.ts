@@ -78,5 +78,5 @@ export function createManualActivity(id: string, input: ActivityInput, now: numb
 }
 
 export function setActivityGoal(activity: Activity, goalId: string | null): Activity {
-  return goalId === activity.goalId ? activity : {...activity, goalId, formerGoalId: null};
+  return {...activity, goalId, formerGoalId: null};
 }

@@ -6,11 +6,11 @@ import {existsInWeek, getGoalStatus} from './goalTimeline';
 import {getLocalDate} from './localDate';
 import {countRemainingSessions, type WeekSummary} from './weekSummary';
 
-function matchesLabel(goal: Goal, {customLabel}: ActivityKind): boolean {
+function matchesLabel(goal: Pick<Goal, 'activityTypes'>, {customLabel}: ActivityKind): boolean {
   return customLabel !== null && goal.activityTypes.map(normalizeLabel).includes(normalizeLabel(customLabel));
 }
 
-export function acceptsActivity(goal: Goal, activity: ActivityKind): boolean {
+export function acceptsActivity(goal: Pick<Goal, 'activityTypes'>, activity: ActivityKind): boolean {
   return goal.activityTypes.includes(activity.type) || matchesLabel(goal, activity);
 }
 

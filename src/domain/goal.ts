@@ -42,7 +42,7 @@ export function pickTargets({minMinutes, idealMinutes, perWeek}: GoalTargets): G
   return {minMinutes, idealMinutes, perWeek};
 }
 
-/** The goal's first type, which selects its icon and color and is used for one-tap logging. */
+/** The goal's first type, which selects its icon and color. */
 export function getPrimaryKind(goal: Pick<Goal, 'activityTypes'>): ActivityKind {
   return parseActivityKind(goal.activityTypes[0] ?? 'other');
 }

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import {z} from 'zod';
 import {type LocalDate, localDateSchema} from './localDate';
+import {containsDate} from './week';
 
 /** Whole local days. `endDate` is exclusive, and null while no end is set. */
 export const pauseDatesSchema = z
@@ -20,10 +21,6 @@ export type PauseInterval = z.infer<typeof pauseIntervalSchema>;
 
 export function createPauseInterval(goalId: string, {startDate, endDate}: PauseDates): PauseInterval {
   return {id: `${goalId}/${startDate}`, goalId, startDate, endDate};
-}
-
-function containsDate({startDate, endDate}: PauseDates, date: LocalDate): boolean {
-  return startDate <= date && (endDate === null || date < endDate);
 }
 
 export function isPausedOnDate(intervals: PauseDates[], date: LocalDate): boolean {

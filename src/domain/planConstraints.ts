@@ -28,7 +28,7 @@ export interface PlanConstraints extends SessionBounds {
   loggedCounts: DayCounts;
   yesterdayCount: number;
   /** The credited sessions on the same weekday in the ended weeks. */
-  habitCounts: DayCounts;
+  weekdaySessionCounts: DayCounts;
 }
 
 /** A goal that also accepts walking or mobility can be done as an easy session. */
@@ -94,6 +94,6 @@ export function buildPlanConstraints(
     maxCounts: [isTodayExcluded ? minTodayCount : getCap(today), ...laterMaxCounts],
     loggedCounts,
     yesterdayCount: countCreditedSessions([...endedWeekSessions, ...sessions], addDays(today, -1)),
-    habitCounts: dates.map(date => countsByWeekday[getWeekdayIndex(date)] ?? 0),
+    weekdaySessionCounts: dates.map(date => countsByWeekday[getWeekdayIndex(date)] ?? 0),
   };
 }

@@ -41,7 +41,7 @@ function selectCheapest(
 export function distributeSessions(goals: PlanConstraints[], dayCount: number): Record<string, DayCounts> {
   const zeroCounts = new Array<number>(dayCount).fill(0);
   const countsByGoalId: Record<string, DayCounts> = {};
-  const evenDayCount = Math.ceil(sumBy(goals, clampTargetCount) / dayCount);
+  const balancedSessionsPerDay = Math.ceil(sumBy(goals, clampTargetCount) / dayCount);
   const highIntensityGoals = goals.filter(goal => goal.isHighIntensity);
   const highIntensityYesterdayCount = sumBy(highIntensityGoals, goal => goal.yesterdayCount);
 
@@ -62,11 +62,12 @@ export function distributeSessions(goals: PlanConstraints[], dayCount: number): 
 
     return selectCheapest(listDistributions(goal), [
       // Priority 4: the sessions above an even spread, squared so that the busiest day weighs most.
-      counts => sumBy(addCounts(counts, otherCounts), count => Math.max(0, count - evenDayCount) ** 2),
+      counts =>
+        sumBy(addCounts(counts, otherCounts), count => Math.max(0, count - balancedSessionsPerDay) ** 2),
       // Priority 5: spacing.
       counts => calculateSpacingCost(counts, goal.yesterdayCount) + calculateHighIntensityCost(counts),
       // Priority 6: the usual weekdays.
-      counts => -calculateDotProduct(counts, goal.habitCounts),
+      counts => -calculateDotProduct(counts, goal.weekdaySessionCounts),
       // Remaining ties: days without other sessions, and then the earliest days.
       counts => calculateDotProduct(counts, otherCounts),
     ]);

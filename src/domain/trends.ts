@@ -16,7 +16,7 @@ export interface Trends {
   /** The ended weeks in which some goal was active on all seven days. */
   activeWeekCount: number;
   /** The active weeks with at least one activity. */
-  movedWeekCount: number;
+  nonEmptyWeekCount: number;
   /** The mean score of the active weeks. */
   averageScore: number | null;
   /** Over all weeks, largest first. */
@@ -39,7 +39,7 @@ export function calculateTrends(summaries: WeekSummary[], today: LocalDate): Tre
   );
   return {
     activeWeekCount: activeWeeks.length,
-    movedWeekCount: activeWeeks.filter(summary => summary.activities.length > 0).length,
+    nonEmptyWeekCount: activeWeeks.filter(summary => summary.activities.length > 0).length,
     averageScore:
       activeWeeks.length === 0 ? null : roundHalfUp(mean(activeWeeks.map(summary => summary.weekScore))),
     typeTotals: sumMinutesByType(summaries),

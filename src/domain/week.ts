@@ -41,6 +41,10 @@ export function countRemainingDays(week: Week, today: LocalDate): number {
   return countDaysBetween(today, week.endDate);
 }
 
-export function containsDate(week: Week, date: LocalDate): boolean {
-  return week.startDate <= date && date < week.endDate;
+/** `range` is a week or a pause. A null `endDate` is unbounded. */
+export function containsDate(
+  range: {startDate: LocalDate; endDate: LocalDate | null},
+  date: LocalDate,
+): boolean {
+  return range.startDate <= date && (range.endDate === null || date < range.endDate);
 }

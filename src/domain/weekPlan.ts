@@ -51,3 +51,12 @@ export function buildWeekPlan(input: WeekPlanInput): WeekPlan {
     }),
   );
 }
+
+/** Whether excluding today would move a session of `plan`, which was built from `input`. */
+export function hasMovableSessionToday(input: WeekPlanInput, plan: WeekPlan): boolean {
+  const countSessionsToday = (sessions: WeekPlan): number =>
+    sessions.filter(({date}) => date === input.today).length;
+  return (
+    countSessionsToday(buildWeekPlan({...input, excludedPlanDate: input.today})) < countSessionsToday(plan)
+  );
+}

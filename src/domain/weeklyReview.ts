@@ -15,7 +15,8 @@ export interface FrequencySuggestion {
 export interface WeeklyReview {
   week: Week;
   weekScore: number;
-  activityCount: number;
+  creditedSessionCount: number;
+  /** Of every visible activity, with or without credit. */
   totalMinutes: number;
   suggestions: FrequencySuggestion[];
 }
@@ -59,7 +60,7 @@ export function buildWeeklyReview(summaries: WeekSummary[], today: LocalDate): W
   return {
     week,
     weekScore,
-    activityCount: activities.length,
+    creditedSessionCount: sumBy(goalProgress, progress => progress.creditedSessionCount),
     totalMinutes: sumBy(activities, activity => activity.durationMin),
     suggestions: goalProgress.flatMap(timeline => suggestFrequency(timeline, summaries, today) ?? []),
   };

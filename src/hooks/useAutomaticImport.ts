@@ -1,18 +1,18 @@
 import {useEffect} from 'react';
 import {useAppContext} from './useAppContext';
-import {useStartQuietImport} from './useStartQuietImport';
+import {useImportFeedback} from './useImportFeedback';
 
 /** Imports from Health after the first render and on each foreground. */
 export function useAutomaticImport(): void {
   const {healthImporter, operatingSystem} = useAppContext();
-  const startImport = useStartQuietImport();
+  const {startAutomaticImport} = useImportFeedback();
 
   useEffect(() => {
-    startImport();
-    const unsubscribeFromForeground = operatingSystem.subscribeToForeground(startImport);
+    startAutomaticImport();
+    const unsubscribeFromForeground = operatingSystem.subscribeToForeground(startAutomaticImport);
     return () => {
       unsubscribeFromForeground();
       healthImporter.resetImports();
     };
-  }, [healthImporter, operatingSystem, startImport]);
+  }, [healthImporter, operatingSystem, startAutomaticImport]);
 }

@@ -20,7 +20,10 @@ export function useFileTask(): {taskState: FileTaskState; runTask: (task: FileTa
     // Progress ends at 1 and not when `run` settles, because a share sheet's promise can stay pending.
     const handleProgress: OnProgress = fraction =>
       setTaskState(fraction < 1 ? {progressLabel, fraction} : null);
-    const errorMessage = await run(handleProgress).catch(() => failureMessage);
+    const errorMessage = await run(handleProgress).catch((error: unknown) => {
+      console.warn('File task failed', error);
+      return failureMessage;
+    });
     if (errorMessage !== undefined) setTaskState({errorMessage});
   }
 

@@ -3,6 +3,7 @@ import {pauseGoal, resumeGoals} from '../actions/pauses';
 import type {Goal} from '../domain/goal';
 import {getLocalDate, type LocalDate} from '../domain/localDate';
 import {formatActivityCount} from '../format/activityText';
+import {LOAD_ERROR} from '../format/errorText';
 import {formatCount} from '../format/numberText';
 import {findLoweredResumeScore} from '../store/queries/goals';
 import {getContainingWeek} from '../store/queries/weeks';
@@ -21,7 +22,7 @@ interface GoalCommands {
 export function useGoalCommands(): GoalCommands {
   const context = useAppContext();
   const {store, clock, dialogs} = context;
-  const {reportWrite, reportUndoableWrite} = useWriteFeedback();
+  const {reportWrite, runUndoableWrite} = useWriteFeedback();
   const setToast = useSetToast();
 
   async function chooseResumeDate(goalIds: string[], today: LocalDate): Promise<LocalDate | undefined> {
@@ -44,14 +45,16 @@ export function useGoalCommands(): GoalCommands {
     const resumeDate = await chooseResumeDate(goalIds, today);
     if (resumeDate === undefined) return;
     const subject = goals.length === 1 && goals[0] ? goals[0].name : formatCount(goals.length, 'goal');
-    const message = resumeDate === today ? `${subject} resumed` : `${subject} will resume next week`;
-    await reportUndoableWrite(resumeGoals(context, goalIds, resumeDate), message);
+    const message = resumeDate === today ? `${subject} resumed` : `${subject} will stay paused this week`;
+    await runUndoableWrite(() => resumeGoals(context, goalIds, resumeDate), message);
   }
 
   async function requestDelete(goal: Goal): Promise<boolean> {
-    const pendingCount = store.readVisibleActivityCount(goal.id);
-    if (!(await reportWrite(pendingCount))) return false;
-    const activityCount = await pendingCount;
+    const activityCount = await store.readVisibleActivityCount(goal.id).catch(() => null);
+    if (activityCount === null) {
+      setToast({message: LOAD_ERROR});
+      return false;
+    }
     const isConfirmed = await dialogs.confirmAction({
       title: `Delete “${goal.name}”?`,
       message: `${formatActivityCount(activityCount)} will become Unassigned. Earlier weeks keep their scores.`,
@@ -64,7 +67,7 @@ export function useGoalCommands(): GoalCommands {
   }
 
   return {
-    requestPause: goal => reportUndoableWrite(pauseGoal(context, goal.id), `${goal.name} paused`),
+    requestPause: goal => runUndoableWrite(() => pauseGoal(context, goal.id), `${goal.name} paused`),
     requestResume,
     requestDelete,
   };

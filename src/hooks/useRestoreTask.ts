@@ -6,9 +6,9 @@ import type {OnProgress} from '../store/OnProgress';
 import {useAppContext} from './useAppContext';
 import {useDateFormats} from './useDateFormats';
 import type {FileTask} from './useFileTask';
+import {useImportFeedback} from './useImportFeedback';
 import {useServices} from './useServices';
 import {useSetToast} from './useSetToast';
-import {useStartQuietImport} from './useStartQuietImport';
 import {useToday} from './useToday';
 
 interface RestoreTarget {
@@ -48,7 +48,7 @@ export function useStoreRestoreTask(): FileTask {
   const today = useToday();
   const dateFormats = useDateFormats();
   const setToast = useSetToast();
-  const startImport = useStartQuietImport();
+  const {startAutomaticImport} = useImportFeedback();
 
   return useRestoreTask({
     async describeEffect() {
@@ -61,7 +61,7 @@ export function useStoreRestoreTask(): FileTask {
       context.healthImporter.resetImports();
       await restoreBackup(context, backup, onProgress);
       setToast({message: 'Backup restored'});
-      startImport();
+      startAutomaticImport();
     },
   });
 }

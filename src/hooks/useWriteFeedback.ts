@@ -9,10 +9,12 @@ import {useSetToast} from './useSetToast';
 interface WriteFeedback {
   /** Shows a toast if `write` fails. Resolves with whether it succeeded. */
   reportWrite: (write: Promise<unknown>) => Promise<boolean>;
-  /** Like `reportWrite`, followed by `reportCommit` on success. */
-  reportUndoableWrite: (write: Promise<Commit>, message: string) => Promise<boolean>;
   /** Gives haptic feedback and shows `message` with Undo. */
   reportCommit: (commit: Commit, message: string, feedback?: HapticFeedback) => void;
+  /** Like `reportWrite`, but skips the write on the second tap of a double tap. */
+  runGuardedWrite: (startWrite: () => Promise<unknown>) => Promise<boolean>;
+  /** `runGuardedWrite`, followed by `reportCommit` on success. */
+  runUndoableWrite: (startWrite: () => Promise<Commit>, message: string) => Promise<boolean>;
 }
 
 /** Toasts for writes outside a sheet. A sheet covers the toast, so FormSheet reports its own failures. */
@@ -27,7 +29,8 @@ export function useWriteFeedback(): WriteFeedback {
       try {
         await write;
         return true;
-      } catch {
+      } catch (error) {
+        console.warn('Write failed', error);
         setToast({message: SAVE_ERROR});
         return false;
       }
@@ -37,7 +40,10 @@ export function useWriteFeedback(): WriteFeedback {
       function handleUndo(): void {
         undoCommit(context, commit).then(
           () => setToast({message: 'Undone'}),
-          () => showUndoToast(commit, SAVE_ERROR),
+          (error: unknown) => {
+            console.warn('undoCommit failed', error);
+            showUndoToast(commit, SAVE_ERROR);
+          },
         );
       }
       setToast({message, onUndo: handleUndo});
@@ -48,11 +54,16 @@ export function useWriteFeedback(): WriteFeedback {
       showUndoToast(commit, message);
     }
 
+    function runGuardedWrite(startWrite: () => Promise<unknown>): Promise<boolean> {
+      return context.guardDoubleTap(() => reportWrite(startWrite()));
+    }
+
     return {
       reportWrite,
-      reportUndoableWrite: (write, message) =>
-        reportWrite(write.then(commit => reportCommit(commit, message))),
       reportCommit,
+      runGuardedWrite,
+      runUndoableWrite: (startWrite, message) =>
+        runGuardedWrite(async () => reportCommit(await startWrite(), message)),
     };
   }, [context, setToast]);
 }

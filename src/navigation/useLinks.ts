@@ -1,4 +1,5 @@
 import {type NavigationContainerRef, StackActions} from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import {useEffect} from 'react';
 import {useAppContext} from '../hooks/useAppContext';
 import {parseLink} from './parseLink';
@@ -13,6 +14,15 @@ export function useLinks(navigation: NavigationContainerRef<ReactNavigation.Root
     const openUrl = (url: string | null): void => {
       if (url === null || !store.getSettings().onboarded) return;
       const target = parseLink(url);
+      const route = navigation.getCurrentRoute();
+      // A repeated link must not stack a second copy of its form.
+      if (
+        target.screen === 'LogActivity' &&
+        route?.name === target.screen &&
+        isEqual(route.params, target.params)
+      ) {
+        return;
+      }
       // An open form keeps what was typed: push leaves it below, and popTo asks before discarding.
       navigation.dispatch(
         target.screen === 'LogActivity'

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {HealthSourceError} from '../services/HealthSource';
 
 const HEALTH_QUERY_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 500;
@@ -15,7 +16,7 @@ export function callHealthKit(startCall: HealthKitCall): Promise<unknown> {
     startCall((error, result) => {
       if (error) {
         const message = nativeErrorSchema.safeParse(error).data?.message ?? JSON.stringify(error);
-        reject(new Error(`HealthKit call failed: ${message}`));
+        reject(new HealthSourceError(`HealthKit call failed: ${message}`));
       } else {
         resolve(result);
       }
@@ -37,7 +38,10 @@ async function callWithRetry(startQuery: HealthKitCall): Promise<unknown> {
 export function runHealthKitQuery(startQuery: HealthKitCall): Promise<unknown> {
   return new Promise((resolve, reject) => {
     const timeoutId = setTimeout(
-      () => reject(new Error(`HealthKit query exceeded the timeout of ${HEALTH_QUERY_TIMEOUT_MS} ms`)),
+      () =>
+        reject(
+          new HealthSourceError(`HealthKit query exceeded the timeout of ${HEALTH_QUERY_TIMEOUT_MS} ms`),
+        ),
       HEALTH_QUERY_TIMEOUT_MS,
     );
     callWithRetry(startQuery)

@@ -2,6 +2,9 @@ import type {MetricSample} from '../domain/health/recovery';
 import type {HealthWorkout} from '../domain/health/workout';
 import type {TimeRange} from '../domain/localDate';
 
+/** Health returned an error, or no result within the timeout. */
+export class HealthSourceError extends Error {}
+
 export interface WorkoutBatch {
   workouts: HealthWorkout[];
   /** The number of records that failed validation. */
@@ -10,7 +13,7 @@ export interface WorkoutBatch {
 
 /**
  * Read access to the phone's health store. A query resolves with the records that start in `timeRange`, in no
- * particular order, and rejects on an error or a timeout. A denied query resolves with no records.
+ * particular order, and rejects with a `HealthSourceError`. A denied query resolves with no records.
  */
 export interface HealthSource {
   /** Shows the permission prompt, unless already answered. Has no timeout, and resolves after a denial. */

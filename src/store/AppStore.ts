@@ -7,6 +7,7 @@ import type {OnProgress} from './OnProgress';
 import type {Changes, Tables} from './tables';
 
 export interface Commit {
+  changes: Changes;
   /** The changes that restore every record that the commit wrote or removed. */
   inverse: Changes;
 }
@@ -41,6 +42,7 @@ export interface AppStore {
   loadGoalActivities: (goalId: string) => Promise<void>;
 
   readLastManualActivity: () => Promise<Activity | undefined>;
+  readLatestImportedStartAt: () => Promise<number | null>;
   readVisibleActivityCount: (goalId: string) => Promise<number>;
   /** The distinct `customLabel` values, most frequent first. */
   readCustomLabels: () => Promise<string[]>;

@@ -67,6 +67,7 @@ export const MIGRATIONS: string[][] = [
     ) STRICT`,
     'CREATE INDEX activitiesByStartAt ON activities (startAt)',
     "CREATE INDEX manualActivitiesByCreatedAt ON activities (createdAt) WHERE source = 'manual'",
+    "CREATE INDEX importedActivitiesByStartAt ON activities (startAt) WHERE source = 'health'",
     'CREATE INDEX activitiesByCustomLabel ON activities (customLabel) WHERE customLabel IS NOT NULL',
   ],
 ];

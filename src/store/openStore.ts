@@ -15,6 +15,7 @@ import {
   selectEarliestStartAt,
   selectGoalActivitiesBefore,
   selectLastManualActivity,
+  selectLatestImportedStartAt,
   selectVisibleActivityCount,
 } from './sqlReads';
 import type {Changes} from './tables';
@@ -98,6 +99,7 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
 
     // Reads share the queue with writes, because the one connection would expose uncommitted rows.
     readLastManualActivity: () => enqueueTask(() => selectLastManualActivity(database)),
+    readLatestImportedStartAt: () => enqueueTask(() => selectLatestImportedStartAt(database)),
     readVisibleActivityCount: goalId => enqueueTask(() => selectVisibleActivityCount(database, goalId)),
     readCustomLabels: () => enqueueTask(() => selectCustomLabels(database)),
     readAllTables: onProgress => enqueueTask(() => selectAllTables(database, onProgress)),
@@ -109,7 +111,7 @@ async function loadStore(database: Database, now: number): Promise<AppStore> {
         await persister.save(changes);
         earliestStartAt = Math.min(earliestStartAt, findEarliestStartAt(changes.put?.activities));
         updateMemory(changes);
-        return {inverse};
+        return {changes, inverse};
       }),
     replaceAllTables: (buildTables, onProgress) =>
       enqueueTask(async () => {

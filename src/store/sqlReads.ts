@@ -84,6 +84,13 @@ export async function selectEarliestStartAt(database: Database): Promise<number>
   return z.number().nullable().parse(row?.startAt) ?? Infinity;
 }
 
+export async function selectLatestImportedStartAt(database: Database): Promise<number | null> {
+  const [row] = await database.execute(
+    "SELECT max(startAt) AS startAt FROM activities WHERE source = 'health'",
+  );
+  return z.number().nullable().parse(row?.startAt);
+}
+
 export async function selectCustomLabels(database: Database): Promise<string[]> {
   const rows = await database.execute(
     'SELECT customLabel FROM activities WHERE customLabel IS NOT NULL GROUP BY customLabel ORDER BY count(*) DESC',

@@ -71,6 +71,16 @@ describe('"Take a break"', () => {
     expect(screen.getByRole('heading', {name: expectedSection})).toBeOnTheScreen();
   });
 
+  test('says when another break outlasts the last day', async () => {
+    await renderBreakForm({
+      pauseIntervals: [createPauseInterval('running', {startDate: '2027-02-08', endDate: null})],
+    });
+
+    await setSwitch('Set a last day', true);
+
+    expect(screen.getByRole('alert', {name: /^Running will stay paused/})).toBeOnTheScreen();
+  });
+
   test('rejects a last day before the first day', async () => {
     await renderBreakForm();
 

@@ -3,6 +3,7 @@ import {buildActivity, buildGoal} from '../builders';
 import {buildRawWorkout, GARMIN_SOURCE, STRAVA_SOURCE} from '../healthBuilders';
 import {
   advanceTime,
+  DISTINCT_TAP_DELAY_MS,
   getButton,
   openActivity,
   openTab,
@@ -79,6 +80,25 @@ describe('Settings', () => {
     expect(
       screen.getByText('Last import Jan 6 at 12:00. 1 new workout, 1 unreadable record skipped.'),
     ).toBeOnTheScreen();
+  });
+
+  test('says when the last import failed', async () => {
+    await renderApp({...INITIAL_STATE, healthMode: 'timeout'});
+    await openTab('Settings');
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText(/^The last import didn’t finish/)).toBeOnTheScreen();
+  });
+
+  test('reports a failed write during an import as a save error', async () => {
+    const app = await renderApp(INITIAL_STATE);
+    await openTab('Settings');
+    app.databaseFile.failWrites();
+
+    await pressButton('Import now');
+
+    expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
   });
 
   test('links to system settings after a denial', async () => {
@@ -166,6 +186,25 @@ describe('copies from several apps', () => {
 });
 
 describe('a possible duplicate', () => {
+  test('in the current week can be resolved on Today', async () => {
+    await renderApp({...INITIAL_STATE, activities: [buildActivity('2027-01-04 07:45')]});
+
+    await pressButton('Hide this one');
+
+    expect(screen.getByText('1/3')).toBeOnTheScreen();
+  });
+
+  test('includes an entry of another type for the same goal', async () => {
+    await renderApp({
+      ...INITIAL_STATE,
+      activities: [buildActivity('2027-01-04 07:45', {type: 'cycling', goalId: 'running'})],
+    });
+
+    await openTab('History');
+
+    expect(screen.getAllByText('Possible duplicate')).toHaveLength(2);
+  });
+
   test.each([
     ['Hide this one', 'This week, Score 33'],
     ['Keep both', 'This week, Score 67'],
@@ -185,6 +224,7 @@ describe('a hidden workout', () => {
     const app = await renderApp(INITIAL_STATE);
     await openActivity(/^Running, 40 min/);
     await pressButton('Hide');
+    await advanceTime(DISTINCT_TAP_DELAY_MS);
     return app;
   }
 

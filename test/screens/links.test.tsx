@@ -33,6 +33,15 @@ test.each([
   expect(readForm()).toEqual(expectedForm);
 });
 
+test('a repeated log link opens one form', async () => {
+  const app = await renderApp({...INITIAL_STATE, launchUrl: LOG_URL});
+
+  await app.openUrl(LOG_URL);
+  await pressButton('Save');
+
+  expect(screen.queryByLabelText('Duration in minutes')).toBeNull();
+});
+
 test('a log link saves nothing', async () => {
   const app = await renderApp({...INITIAL_STATE, launchUrl: LOG_URL});
 

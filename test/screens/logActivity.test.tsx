@@ -114,6 +114,17 @@ describe('goal', () => {
     expect(getButton('Goal, Tennis')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['mobility', 0],
+    ['Yoga', 1],
+  ])('for %s makes Other suggest Yoga %i times', async (activityType, expectedCount) => {
+    await renderLogForm({goals: [buildGoal(), buildGoal({name: 'Stretch', activityTypes: [activityType]})]});
+
+    await pressRadio('Other');
+
+    expect(screen.queryAllByRole('button', {name: 'Use Yoga'})).toHaveLength(expectedCount);
+  });
+
   test("keeps the user's choice when the type changes", async () => {
     const app = await renderLogForm();
 

@@ -68,6 +68,17 @@ describe('the banner', () => {
     expect(screen.queryByText(/^HRV/)).toBeNull();
   });
 
+  test('disappears after "Delete all data"', async () => {
+    const app = await renderWithRecords(buildHrvRecords(CONSTANT_BASELINE, 48));
+    await openTab('Settings');
+
+    await pressButton('Delete all data');
+    for (const label of ['Continue', 'Delete everything']) await app.answerDialog(label);
+    for (const label of ['Next', 'Next', 'Next', 'Skip', 'Get started']) await pressButton(label);
+
+    expect(screen.queryByText(/^HRV/)).toBeNull();
+  });
+
   test('disappears after Disconnect', async () => {
     await renderWithRecords(buildHrvRecords(CONSTANT_BASELINE, 48));
 

@@ -1,6 +1,15 @@
 import {screen} from '@testing-library/react-native';
+import {createPauseInterval} from '../../src/domain/pauseInterval';
 import {buildActivity, buildGoal, buildStrengthGoal} from '../builders';
-import {advanceTime, getButton, logDuration, openTab, pressButton, queryButton} from '../interactions';
+import {
+  advanceTime,
+  DISTINCT_TAP_DELAY_MS,
+  getButton,
+  logDuration,
+  openTab,
+  pressButton,
+  queryButton,
+} from '../interactions';
 import {renderApp} from '../renderApp';
 import {setTimeZone} from '../time';
 
@@ -76,6 +85,18 @@ describe('one-tap logging', () => {
     expect((await app.readTables()).activities).toMatchObject([
       {type: 'running', durationMin: 20, goalId: 'trail'},
     ]);
+  });
+
+  test('logs the type that a goal with several types used last', async () => {
+    await renderApp({
+      now: '2027-01-12 12:00',
+      goals: [buildGoal({activityTypes: ['cycling', 'running']})],
+      activities: buildRuns('04'),
+    });
+
+    await pressButton('Log 20 min Running');
+
+    expect(screen.getByText('Logged 20 min Running')).toBeOnTheScreen();
   });
 
   test.each([
@@ -182,14 +203,24 @@ describe('the week plan', () => {
   test('"Plan today again" reverts "Rest today"', async () => {
     await renderApp(tuesday);
     await pressButton('Rest today');
+    await advanceTime(DISTINCT_TAP_DELAY_MS);
 
     await pressButton('Plan today again');
 
     expect(screen.getByText('Planned today')).toBeOnTheScreen();
   });
 
-  test('does not offer "Rest today" when no session can move', async () => {
-    await renderApp({now: '2027-01-08 12:00', goals});
+  test.each([
+    ['today matters', {now: '2027-01-08 12:00'}],
+    [
+      'a break leaves no later day',
+      {
+        now: '2027-01-04 12:00',
+        pauseIntervals: [createPauseInterval('running', {startDate: '2027-01-07', endDate: null})],
+      },
+    ],
+  ])('does not offer "Rest today" when %s', async (_condition, initialState) => {
+    await renderApp({...initialState, goals});
 
     expect(queryButton('Rest today')).toBeNull();
   });

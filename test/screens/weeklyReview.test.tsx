@@ -21,7 +21,7 @@ describe('the review', () => {
   test("shows last week's score, sessions and minutes", async () => {
     await renderReview();
 
-    expect(getButton('Last week’s score: 67, 2 sessions, 1 h 20 min')).toBeOnTheScreen();
+    expect(getButton('Last week’s score: 67, 2 sessions, 1 h 20 min of movement')).toBeOnTheScreen();
   });
 
   test.each([

@@ -39,7 +39,7 @@ describe('dismissDuplicateFlag', () => {
     const context = await createTestContext(INITIAL_STATE);
 
     await expect(dismissDuplicateFlag(context, 'first', 'manual')).rejects.toThrow(
-      'manualActivityId first has source health',
+      'activityId first has source health',
     );
   });
 });

@@ -1,6 +1,6 @@
 import union from 'lodash/union';
 import type {Commit} from '../../store/AppStore';
-import {requireActivity} from '../../store/queries/records';
+import {requireManualActivity} from '../../store/queries/records';
 import type {ActionContext} from '../ActionContext';
 
 /** Marks the two activities as distinct. Both keep counting. */
@@ -10,10 +10,7 @@ export function dismissDuplicateFlag(
   healthActivityId: string,
 ): Promise<Commit> {
   return store.commitChanges(() => {
-    const activity = requireActivity(store, manualActivityId);
-    if (activity.source !== 'manual') {
-      throw new Error(`manualActivityId ${manualActivityId} has source ${activity.source}`);
-    }
+    const activity = requireManualActivity(store, manualActivityId);
     const distinctActivityIds = union(activity.distinctActivityIds, [healthActivityId]);
     return {put: {activities: [{...activity, distinctActivityIds}]}};
   });

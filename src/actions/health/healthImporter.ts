@@ -12,6 +12,8 @@ export interface HealthImportState {
   recoverySamples: RecoverySamples;
   /** Whether the routine import is running. */
   isImporting: boolean;
+  /** Whether the latest routine import rejected. */
+  hasImportFailed: boolean;
   /** Null unless the older import is running. */
   olderImportProgress: OlderImportProgress | null;
 }
@@ -43,6 +45,7 @@ export function createHealthImporter(context: HealthContext): HealthImporter {
   let state: HealthImportState = {
     recoverySamples: EMPTY_RECOVERY_SAMPLES,
     isImporting: false,
+    hasImportFailed: false,
     olderImportProgress: null,
   };
   // One import runs at a time. A routine import waits for one range of the older import, not for all of them.
@@ -63,10 +66,15 @@ export function createHealthImporter(context: HealthContext): HealthImporter {
   async function importRecentRecords(importContext: ImportContext): Promise<ImportResult | null> {
     if (importContext.isCancelled()) return null;
     const pendingSamples = readRecoverySamples(context);
-    const result = await runRoutineImport(importContext, pendingSamples);
-    const recoverySamples = await pendingSamples;
-    if (!importContext.isCancelled()) updateState({recoverySamples});
-    return result;
+    try {
+      const result = await runRoutineImport(importContext, pendingSamples);
+      const recoverySamples = await pendingSamples;
+      if (!importContext.isCancelled()) updateState({recoverySamples, hasImportFailed: false});
+      return result;
+    } catch (error) {
+      if (!importContext.isCancelled()) updateState({hasImportFailed: true});
+      throw error;
+    }
   }
 
   const routineImport = createCancellableTask(
@@ -91,7 +99,7 @@ export function createHealthImporter(context: HealthContext): HealthImporter {
     olderImport.cancel();
     // A cancelled query can be pending until its timeout, and must not delay the next import.
     enqueueImport = createTaskQueue();
-    updateState({recoverySamples: EMPTY_RECOVERY_SAMPLES});
+    updateState({recoverySamples: EMPTY_RECOVERY_SAMPLES, hasImportFailed: false});
   }
 
   return {

@@ -33,6 +33,8 @@ export function isWithinStartDistance(first: Activity, second: Activity): boolea
 function hasSameKind(first: Activity, second: Activity): boolean {
   return (
     first.type === second.type ||
+    // One-tap logging has to guess the type when the goal has several.
+    (first.goalId !== null && first.goalId === second.goalId) ||
     normalizeLabel(first.customLabel ?? first.type) === normalizeLabel(second.customLabel ?? second.type)
   );
 }

@@ -94,10 +94,10 @@ export const getWorkoutKind = memoize((activityName: string): ActivityKind => ({
   customLabel: createLabel(activityName),
 }));
 
-/** Returns every `customLabel` that a known workout can have, in alphabetical order. */
-export function listWorkoutLabels(): string[] {
-  return Object.values(ACTIVITY_NAMES)
-    .flat()
+/** Returns every `customLabel` that a known workout of `types` can have, in alphabetical order. */
+export function listWorkoutLabels(types: readonly ActivityType[] = ACTIVITY_TYPES): string[] {
+  return types
+    .flatMap(type => ACTIVITY_NAMES[type])
     .flatMap(activityName => getWorkoutKind(activityName).customLabel ?? [])
     .sort();
 }

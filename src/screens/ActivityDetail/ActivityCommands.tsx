@@ -17,18 +17,18 @@ export function ActivityCommands({activity: {id, source, hidden, note}}: {activi
   const navigation = useNavigation();
   const context = useAppContext();
   const chooseGoal = useChooseGoal();
-  const {reportUndoableWrite} = useWriteFeedback();
+  const {runUndoableWrite} = useWriteFeedback();
   const isImported = source === 'health';
 
   async function handleReassign(): Promise<void> {
     const option = await chooseGoal('Reassign goal');
     if (option) {
-      await reportUndoableWrite(reassignActivity(context, id, option.value), `Moved to ${option.label}`);
+      await runUndoableWrite(() => reassignActivity(context, id, option.value), `Moved to ${option.label}`);
     }
   }
 
-  async function closeAfterWrite(write: Promise<Commit>, message: string): Promise<void> {
-    if (await reportUndoableWrite(write, message)) navigation.goBack();
+  async function closeAfterWrite(startWrite: () => Promise<Commit>, message: string): Promise<void> {
+    if (await runUndoableWrite(startWrite, message)) navigation.goBack();
   }
 
   return (
@@ -42,21 +42,25 @@ export function ActivityCommands({activity: {id, source, hidden, note}}: {activi
         {hidden && (
           <ActionRow
             title="Unhide"
-            onPress={() => void closeAfterWrite(setActivityHidden(context, id, false), 'Activity unhidden')}
+            onPress={() =>
+              void closeAfterWrite(() => setActivityHidden(context, id, false), 'Activity unhidden')
+            }
           />
         )}
         {isImported && !hidden && (
           <ActionRow
             title="Hide"
             isDestructive
-            onPress={() => void closeAfterWrite(setActivityHidden(context, id, true), 'Activity hidden')}
+            onPress={() =>
+              void closeAfterWrite(() => setActivityHidden(context, id, true), 'Activity hidden')
+            }
           />
         )}
         {!isImported && (
           <ActionRow
             title="Delete"
             isDestructive
-            onPress={() => void closeAfterWrite(deleteActivity(context, id), 'Activity deleted')}
+            onPress={() => void closeAfterWrite(() => deleteActivity(context, id), 'Activity deleted')}
           />
         )}
       </ListCard>

@@ -65,7 +65,7 @@ export function ActivityForm({initialDraft, storedStartAt, notice, onSave}: Acti
             />
             <ChoiceRow
               title="Goal"
-              value={assignment?.goal.name ?? UNASSIGNED}
+              value={assignment === undefined ? 'Loading…' : (assignment?.goal.name ?? UNASSIGNED)}
               onPress={() => void handleChooseGoal()}
             />
             <TextField

@@ -1,8 +1,7 @@
 import type {StaticScreenProps} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {editActivity, type NewActivityInput} from '../../actions/activities';
 import {useAppContext} from '../../hooks/useAppContext';
-import {useQuery} from '../../hooks/useQuery';
 import {useWriteFeedback} from '../../hooks/useWriteFeedback';
 import {requireActivity} from '../../store/queries/records';
 import {createActivityDraft} from './activityDraft';
@@ -11,7 +10,7 @@ import {ActivityForm} from './ActivityForm';
 export function EditActivityScreen({route}: StaticScreenProps<{activityId: string}>): ReactNode {
   const context = useAppContext();
   const {reportCommit} = useWriteFeedback();
-  const activity = useQuery(store => requireActivity(store, route.params.activityId));
+  const [activity] = useState(() => requireActivity(context.store, route.params.activityId));
 
   async function handleSave({goalId = activity.goalId, ...input}: NewActivityInput): Promise<void> {
     reportCommit(await editActivity(context, activity.id, {...input, goalId}), 'Activity updated');

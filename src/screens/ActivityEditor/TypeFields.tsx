@@ -5,7 +5,10 @@ import {Chip} from '../../components/Chip';
 import {LabelSuggestions} from '../../components/LabelSuggestions';
 import {TextField} from '../../components/TextField';
 import {ACTIVITY_TYPES} from '../../domain/activityType';
+import {listUnmatchedSubtypeLabels} from '../../domain/labelSuggestions';
 import {ACTIVITY_TYPE_NAMES} from '../../format/activityText';
+import {useQuery} from '../../hooks/useQuery';
+import {listGoalActivityTypes} from '../../store/queries/records';
 import {LAYOUT_STYLES} from '../../theme/layout';
 import type {ActivityDraft} from './activityDraft';
 
@@ -16,6 +19,7 @@ interface TypeFieldsProps {
 }
 
 export function TypeFields({draft, labelError, onChange}: TypeFieldsProps): ReactNode {
+  const goalLabels = useQuery(listGoalActivityTypes);
   return (
     <>
       <View role="radiogroup" aria-label="Activity type" style={LAYOUT_STYLES.wrap}>
@@ -43,7 +47,7 @@ export function TypeFields({draft, labelError, onChange}: TypeFieldsProps): Reac
           </ListCard>
           <LabelSuggestions
             typedText={draft.customLabel}
-            excludedLabels={[draft.customLabel]}
+            excludedLabels={[draft.customLabel, ...listUnmatchedSubtypeLabels(goalLabels)]}
             onSelect={customLabel => onChange({customLabel})}
           />
         </>

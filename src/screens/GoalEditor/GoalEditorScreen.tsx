@@ -1,14 +1,14 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import pick from 'lodash/pick';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {ListCard} from '../../components/Card';
 import {FormSheet} from '../../components/FormSheet';
 import {Section} from '../../components/Section';
 import {TextField} from '../../components/TextField';
 import {goalInputSchema} from '../../domain/goal';
 import {listInvalidFields} from '../../domain/validation';
+import {useAppContext} from '../../hooks/useAppContext';
 import {useDraft} from '../../hooks/useDraft';
-import {useQuery} from '../../hooks/useQuery';
 import {requireGoalTimeline} from '../../store/queries/records';
 import {createGoalDraft, GOAL_FIELD_ERRORS, NEW_GOAL, parseGoalDraft} from './goalDraft';
 import {GoalTemplates} from './GoalTemplates';
@@ -23,7 +23,8 @@ const EDIT_HINT = 'Changes apply from this week on. Earlier weeks keep their tar
 export function GoalEditorScreen({route}: StaticScreenProps<{goalId?: string}>): ReactNode {
   const {goalId} = route.params;
   const saveGoal = useSaveGoal(goalId);
-  const goal = useQuery(store => (goalId ? requireGoalTimeline(store, goalId).goal : NEW_GOAL));
+  const {store} = useAppContext();
+  const [goal] = useState(() => (goalId ? requireGoalTimeline(store, goalId).goal : NEW_GOAL));
   const {draft, isDirty, updateDraft} = useDraft(createGoalDraft(goal));
   const input = parseGoalDraft(draft);
 

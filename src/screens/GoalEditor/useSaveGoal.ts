@@ -13,7 +13,7 @@ import {listAssignableActivities} from '../../store/queries/goals';
 export function useSaveGoal(existingGoalId: string | undefined): (input: GoalInput) => Promise<void> {
   const context = useAppContext();
   const {store, clock, dialogs, haptics} = context;
-  const {reportCommit, reportUndoableWrite} = useWriteFeedback();
+  const {reportCommit, runUndoableWrite} = useWriteFeedback();
   const [newGoalId] = useState(() => createUuid());
 
   async function offerAssignment(goalName: string): Promise<void> {
@@ -27,7 +27,7 @@ export function useSaveGoal(existingGoalId: string | undefined): (input: GoalInp
       cancelLabel: 'Not now',
     });
     if (isAccepted) {
-      await reportUndoableWrite(assignMatchingActivities(context, newGoalId), `${countText} assigned`);
+      await runUndoableWrite(() => assignMatchingActivities(context, newGoalId), `${countText} assigned`);
     }
   }
 

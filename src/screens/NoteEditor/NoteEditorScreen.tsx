@@ -1,5 +1,5 @@
 import type {StaticScreenProps} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {editActivityNote} from '../../actions/activities';
 import {ListCard} from '../../components/Card';
 import {FormSheet} from '../../components/FormSheet';
@@ -9,7 +9,6 @@ import {cleanOptionalText} from '../../domain/typedInput';
 import {NOTE_LENGTH_ERROR} from '../../format/errorText';
 import {useAppContext} from '../../hooks/useAppContext';
 import {useDraft} from '../../hooks/useDraft';
-import {useQuery} from '../../hooks/useQuery';
 import {useWriteFeedback} from '../../hooks/useWriteFeedback';
 import {requireActivity} from '../../store/queries/records';
 
@@ -17,7 +16,7 @@ export function NoteEditorScreen({route}: StaticScreenProps<{activityId: string}
   const {activityId} = route.params;
   const context = useAppContext();
   const {reportCommit} = useWriteFeedback();
-  const storedNote = useQuery(store => requireActivity(store, activityId).note);
+  const [storedNote] = useState(() => requireActivity(context.store, activityId).note);
   const {draft, isDirty, updateDraft} = useDraft({text: storedNote ?? ''});
   const note = cleanOptionalText(draft.text);
 

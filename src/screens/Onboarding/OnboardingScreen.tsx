@@ -17,7 +17,7 @@ import {ONBOARDING_STEPS, type OnboardingStep} from './onboardingSteps';
 
 export function OnboardingScreen(): ReactNode {
   const context = useAppContext();
-  const reportImport = useImportFeedback();
+  const {reportImport} = useImportFeedback();
   const {reportWrite} = useWriteFeedback();
   const {taskState, runTask} = useFileTask();
   const restoreTask = useStoreRestoreTask();
@@ -31,7 +31,7 @@ export function OnboardingScreen(): ReactNode {
   }
 
   function handleConnect(): void {
-    void reportImport(context.healthImporter.connectHealth());
+    reportImport(context.healthImporter.connectHealth());
     handleNext();
   }
 

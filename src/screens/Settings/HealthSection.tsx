@@ -22,11 +22,15 @@ function HealthStatus(): ReactNode {
   const {formatDateTime} = useDateFormats();
   const settings = useQuery(store => store.getSettings());
   const isImporting = useHealthState('isImporting');
+  const hasImportFailed = useHealthState('hasImportFailed');
   const {healthImportEnabled, healthConnected, lastImportAt} = settings;
 
   function describeStatus(): string {
     if (isImporting) return 'Importing…';
     if (!healthImportEnabled) return 'Optional. Everything also works with manual logging.';
+    if (hasImportFailed) {
+      return 'The last import didn’t finish. It runs again the next time you open the app.';
+    }
     if (!healthConnected || lastImportAt === null) return NO_RECORDS_HINT;
     const counts = formatImportCounts(settings.lastImportAddedCount, settings.lastImportSkippedCount);
     return `Last import ${formatDateTime(lastImportAt, today)}. ${counts}.`;
@@ -42,14 +46,14 @@ function HealthStatus(): ReactNode {
 
 function OlderImport(): ReactNode {
   const {healthImporter} = useAppContext();
-  const reportImport = useImportFeedback();
+  const {reportImport} = useImportFeedback();
   const progress = useHealthState('olderImportProgress');
 
   if (!progress) {
     return (
       <ActionRow
         title="Import older workouts"
-        onPress={() => void reportImport(healthImporter.importOlderWorkouts())}
+        onPress={() => reportImport(healthImporter.importOlderWorkouts())}
       />
     );
   }
@@ -66,7 +70,7 @@ function OlderImport(): ReactNode {
 
 export function HealthSection(): ReactNode {
   const {healthImporter, operatingSystem} = useAppContext();
-  const reportImport = useImportFeedback();
+  const {reportImport} = useImportFeedback();
   const {reportWrite} = useWriteFeedback();
   const {healthImportEnabled, healthConnected} = useQuery(store => store.getSettings());
 
@@ -75,12 +79,9 @@ export function HealthSection(): ReactNode {
       <ListCard>
         <HealthStatus />
         {healthImportEnabled ? (
-          <ActionRow title="Import now" onPress={() => void reportImport(healthImporter.importWorkouts())} />
+          <ActionRow title="Import now" onPress={() => reportImport(healthImporter.importWorkouts())} />
         ) : (
-          <ActionRow
-            title="Connect Health"
-            onPress={() => void reportImport(healthImporter.connectHealth())}
-          />
+          <ActionRow title="Connect Health" onPress={() => reportImport(healthImporter.connectHealth())} />
         )}
         {healthConnected && <OlderImport />}
         <ActionRow title="Open system settings" onPress={() => void operatingSystem.openSettings()} />

@@ -13,7 +13,7 @@ export function BreakOfferCard({offer}: {offer: BreakOffer}): ReactNode {
   const context = useAppContext();
   const today = useToday();
   const {formatDateRange} = useDateFormats();
-  const {reportWrite, reportUndoableWrite} = useWriteFeedback();
+  const {runGuardedWrite, runUndoableWrite} = useWriteFeedback();
 
   return (
     <Card>
@@ -27,12 +27,12 @@ export function BreakOfferCard({offer}: {offer: BreakOffer}): ReactNode {
       <ButtonRow>
         <Button
           title="Mark as a break"
-          onPress={() => void reportUndoableWrite(acceptBreakOffer(context, offer), 'Break saved')}
+          onPress={() => void runUndoableWrite(() => acceptBreakOffer(context, offer), 'Break saved')}
         />
         <Button
           variant="plain"
           title="No thanks"
-          onPress={() => void reportWrite(declineBreakOffer(context, offer))}
+          onPress={() => void runGuardedWrite(() => declineBreakOffer(context, offer))}
         />
       </ButtonRow>
     </Card>

@@ -4,6 +4,7 @@ import {useHealthState} from '../../hooks/useHealthState';
 import {useQuery} from '../../hooks/useQuery';
 import {useToday} from '../../hooks/useToday';
 import {searchBreakOffer} from '../../store/queries/breakOffer';
+import {isAwaitingImport} from '../../store/queries/today';
 import {BreakOfferCard} from './BreakOfferCard';
 import {WeeklyReviewCard} from './WeeklyReviewCard';
 
@@ -11,10 +12,11 @@ import {WeeklyReviewCard} from './WeeklyReviewCard';
 export const EndedWeeksCard = memo(function EndedWeeksCard(): ReactNode {
   const today = useToday();
   const isImporting = useHealthState('isImporting');
+  const isIncomplete = useQuery(isAwaitingImport);
   const {offer, requiredSinceDate} = useQuery(searchBreakOffer);
   useActivitiesSince(requiredSinceDate ?? today);
 
-  if (requiredSinceDate) return null;
+  if (isIncomplete || requiredSinceDate) return null;
   if (!offer) return <WeeklyReviewCard />;
   return isImporting ? null : <BreakOfferCard offer={offer} />;
 });

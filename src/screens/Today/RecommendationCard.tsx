@@ -25,7 +25,7 @@ interface RecommendationCardProps {
   recommendation: Recommendation;
   isPlannedToday: boolean;
   recoveryAdvice: string | undefined;
-  onLog: (goal: Goal, durationMin: number) => Promise<void>;
+  onLog: (goal: Goal, durationMin: number) => void;
 }
 
 export const RecommendationCard = memo(function RecommendationCard({
@@ -80,7 +80,7 @@ export const RecommendationCard = memo(function RecommendationCard({
             icon={Plus}
             title={`${durationMin} min`}
             label={`Log ${durationMin} min ${goal.name}`}
-            onPress={() => void onLog(goal, durationMin)}
+            onPress={() => onLog(goal, durationMin)}
           />
         ))}
       </ButtonRow>

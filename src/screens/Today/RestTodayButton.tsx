@@ -1,33 +1,25 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useMemo} from 'react';
 import {excludePlanDate} from '../../actions/guidance';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
-import {buildRecommendation} from '../../domain/recommendation';
-import type {WeekPlan} from '../../domain/weekPlan';
-import type {WeekSummary} from '../../domain/weekSummary';
+import type {WeekPlanInput} from '../../domain/planConstraints';
+import {hasMovableSessionToday, type WeekPlan} from '../../domain/weekPlan';
 import {useAppContext} from '../../hooks/useAppContext';
-import {useQuery} from '../../hooks/useQuery';
-import {useToday} from '../../hooks/useToday';
 import {useWriteFeedback} from '../../hooks/useWriteFeedback';
 
-/** Shown only when it would change the plan: a "Today matters" session stays on today. */
-export function RestTodayButton({summary, plan}: {summary: WeekSummary; plan: WeekPlan}): ReactNode {
+export function RestTodayButton({planInput, plan}: {planInput: WeekPlanInput; plan: WeekPlan}): ReactNode {
   const context = useAppContext();
-  const today = useToday();
-  const {reportWrite} = useWriteFeedback();
-  const isTodayExcluded = useQuery(store => store.getSettings().excludedPlanDate === today);
-  const hasFlexibleSession = summary.goalProgress.some(
-    progress =>
-      plan.some(({goalId, date}) => goalId === progress.goal.id && date === today) &&
-      buildRecommendation(progress, summary.week, today, false).state !== 'todayMatters',
-  );
+  const {runGuardedWrite} = useWriteFeedback();
+  const hasMovableSession = useMemo(() => hasMovableSessionToday(planInput, plan), [planInput, plan]);
+  const {today, excludedPlanDate} = planInput;
+  const isTodayExcluded = excludedPlanDate === today;
 
-  if (!isTodayExcluded && !hasFlexibleSession) return null;
+  if (!isTodayExcluded && !hasMovableSession) return null;
   const label = isTodayExcluded ? 'Plan today again' : 'Rest today';
   return (
     <Touchable
       label={label}
-      onPress={() => void reportWrite(excludePlanDate(context, isTodayExcluded ? null : today))}
+      onPress={() => void runGuardedWrite(() => excludePlanDate(context, isTodayExcluded ? null : today))}
     >
       <AppText variant="subheadStrong" color="accent">
         {label}

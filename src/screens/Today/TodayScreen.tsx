@@ -40,7 +40,7 @@ function WeekGuidance(): ReactNode {
           <NoGoalsState />
         </ListCard>
       )}
-      <WeekCard summary={summary} plan={plan} status={status} />
+      <WeekCard planInput={planInput} plan={plan} status={status} />
       {recovery && <RecoveryBanner recovery={recovery} />}
       <EndedWeeksCard />
       <RecommendationList summary={summary} plan={plan} isRecoveryLow={recovery?.isLow ?? false} />

@@ -6,9 +6,9 @@ import {Card} from '../../components/Card';
 import {Row, RowBody} from '../../components/Row';
 import {ScoreRing} from '../../components/ScoreRing';
 import {Touchable} from '../../components/Touchable';
+import type {WeekPlanInput} from '../../domain/planConstraints';
 import type {WeekPlan} from '../../domain/weekPlan';
 import type {WeekStatus} from '../../domain/weekStatus';
-import type {WeekSummary} from '../../domain/weekSummary';
 import {formatSpokenScore} from '../../format/numberText';
 import {formatWeekProgress, WEEK_STATE_TITLES} from '../../format/weekStatusText';
 import {SPACING} from '../../theme/layout';
@@ -16,13 +16,14 @@ import {DayStrip} from './DayStrip';
 import {RestTodayButton} from './RestTodayButton';
 
 interface WeekCardProps {
-  summary: WeekSummary;
+  planInput: WeekPlanInput;
   plan: WeekPlan;
   status: WeekStatus;
 }
 
-export function WeekCard({summary, plan, status}: WeekCardProps): ReactNode {
+export function WeekCard({planInput, plan, status}: WeekCardProps): ReactNode {
   const navigation = useNavigation();
+  const {summary} = planInput;
 
   return (
     <Card>
@@ -41,7 +42,7 @@ export function WeekCard({summary, plan, status}: WeekCardProps): ReactNode {
           <AppText variant="subhead" color="secondaryText">
             {formatWeekProgress(status)}
           </AppText>
-          <RestTodayButton summary={summary} plan={plan} />
+          <RestTodayButton planInput={planInput} plan={plan} />
         </RowBody>
       </Row>
       <DayStrip summary={summary} plan={plan} />

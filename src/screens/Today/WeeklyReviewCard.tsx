@@ -21,14 +21,17 @@ import {MIN_TARGET_SIZE, SPACING} from '../../theme/layout';
 function Suggestion({goal, perWeek}: FrequencySuggestion): ReactNode {
   const context = useAppContext();
   const colors = useColors();
-  const {reportWrite, reportUndoableWrite} = useWriteFeedback();
+  const {runGuardedWrite, runUndoableWrite} = useWriteFeedback();
   const text =
     perWeek < goal.perWeek
       ? `Going by your last ${SUGGESTION_WEEK_COUNT} weeks, ${goal.name} may fit better at ${perWeek} a week.`
       : `You went beyond your ${goal.name} goal in each of the last ${SUGGESTION_WEEK_COUNT} weeks. Ready for ${perWeek} a week?`;
 
   function handleApply(): void {
-    void reportUndoableWrite(editGoal(context, goal.id, {perWeek}), `${goal.name} is now ${perWeek} a week`);
+    void runUndoableWrite(
+      () => editGoal(context, goal.id, {perWeek}),
+      `${goal.name} is now ${perWeek} a week`,
+    );
   }
 
   return (
@@ -44,7 +47,7 @@ function Suggestion({goal, perWeek}: FrequencySuggestion): ReactNode {
           variant="plain"
           title={`Keep ${goal.perWeek}`}
           label={`Keep ${goal.perWeek} a week for ${goal.name}`}
-          onPress={() => void reportWrite(dismissSuggestion(context, goal.id))}
+          onPress={() => void runGuardedWrite(() => dismissSuggestion(context, goal.id))}
         />
       </ButtonRow>
     </View>
@@ -54,12 +57,12 @@ function Suggestion({goal, perWeek}: FrequencySuggestion): ReactNode {
 export const WeeklyReviewCard = memo(function WeeklyReviewCard(): ReactNode {
   const navigation = useNavigation();
   const context = useAppContext();
-  const {reportWrite} = useWriteFeedback();
+  const {runGuardedWrite} = useWriteFeedback();
   const review = useQuery(findWeeklyReview);
   if (!review) return null;
 
   const title = `Last week’s score: ${review.weekScore}`;
-  const totals = `${formatCount(review.activityCount, 'session')}, ${formatTotalDuration(review.totalMinutes)}`;
+  const totals = `${formatCount(review.creditedSessionCount, 'session')}, ${formatTotalDuration(review.totalMinutes)} of movement`;
   return (
     <Card>
       <View style={styles.header}>
@@ -76,7 +79,7 @@ export const WeeklyReviewCard = memo(function WeeklyReviewCard(): ReactNode {
         </Touchable>
         <Touchable
           label="Dismiss weekly review"
-          onPress={() => void reportWrite(dismissWeeklyReview(context))}
+          onPress={() => void runGuardedWrite(() => dismissWeeklyReview(context))}
           style={styles.dismissButton}
         >
           <InlineIcon glyph={X} color="secondaryText" size={20} />

@@ -17,9 +17,9 @@ import {ScoreChart} from './ScoreChart';
 import {TypeTotals} from './TypeTotals';
 import {YearGrid} from './YearGrid';
 
-function describeConsistency({movedWeekCount, activeWeekCount}: Trends): string {
+function describeConsistency({nonEmptyWeekCount, activeWeekCount}: Trends): string {
   if (activeWeekCount === 0) return 'Your average appears after your first full week with a goal.';
-  return `You moved in ${movedWeekCount} of your last ${formatCount(activeWeekCount, 'active week')}.`;
+  return `You moved in ${nonEmptyWeekCount} of your last ${formatCount(activeWeekCount, 'active week')}.`;
 }
 
 function TrendCharts(): ReactNode {

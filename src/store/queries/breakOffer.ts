@@ -37,10 +37,8 @@ function isWeekInactive(store: AppStore, week: Week, today: LocalDate): boolean 
 
 /** Finds the latest inactive weeks, unless the user has answered an offer for any of them. */
 export function searchBreakOffer(store: AppStore, today: LocalDate): BreakOfferSearch {
-  const {breakOfferEndDate, healthConnected, lastImportAt} = store.getSettings();
+  const {breakOfferEndDate} = store.getSettings();
   const currentWeek = getContainingWeek(store, today);
-  // Until this week's first import, the ended weeks may have workouts that are not stored yet.
-  if (healthConnected && (lastImportAt ?? 0) < currentWeek.startMs) return {};
 
   for (const lastWeek of listWeeks(addWeeks(currentWeek, -1), SEARCH_WEEK_COUNT).reverse()) {
     let weekCount = 0;

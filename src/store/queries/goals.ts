@@ -1,5 +1,7 @@
 import type {Activity} from '../../domain/activity';
+import {type ActivityKind, parseActivityKind} from '../../domain/activityType';
 import {acceptsActivity} from '../../domain/assignment';
+import {getPrimaryKind, type Goal} from '../../domain/goal';
 import type {LocalDate} from '../../domain/localDate';
 import {calculateWeekScore} from '../../domain/score';
 import type {Week} from '../../domain/week';
@@ -26,6 +28,18 @@ export function listRecentGoalWeeks(store: AppStore, goalId: string, today: Loca
     const progress = findGoalProgress(summary, goalId);
     return progress ? [{week: summary.week, progress}] : [];
   });
+}
+
+/** Returns the entry of `activityTypes` that the goal's recent sessions used last, or else the first entry. */
+export function getLatestGoalKind(store: AppStore, goal: Goal, today: LocalDate): ActivityKind {
+  const latestEntry = listRecentGoalWeeks(store, goal.id, today)
+    .flatMap(({progress}) => progress.sessions)
+    .flatMap(
+      ({activity}) =>
+        goal.activityTypes.find(entry => acceptsActivity({activityTypes: [entry]}, activity)) ?? [],
+    )
+    .at(-1);
+  return latestEntry ? parseActivityKind(latestEntry) : getPrimaryKind(goal);
 }
 
 /** Returns this week's visible, Unassigned activities that the goal accepts. */

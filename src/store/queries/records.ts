@@ -18,3 +18,14 @@ export function requireActivity(store: AppStore, activityId: string): Activity {
   if (!activity) throw new Error(`activityId ${activityId} is unknown or not loaded`);
   return activity;
 }
+
+export function requireManualActivity(store: AppStore, activityId: string): Activity {
+  const activity = requireActivity(store, activityId);
+  if (activity.source !== 'manual') throw new Error(`activityId ${activityId} has source ${activity.source}`);
+  return activity;
+}
+
+/** Returns the `activityTypes` entries of the active and paused goals. */
+export function listGoalActivityTypes(store: AppStore): string[] {
+  return listExistingTimelines(store).flatMap(({goal}) => goal.activityTypes);
+}

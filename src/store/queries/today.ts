@@ -29,3 +29,9 @@ export function findWeeklyReview(store: AppStore, today: LocalDate): WeeklyRevie
   }
   return buildWeeklyReview(listEndedWeekSummaries(store, SUGGESTION_WEEK_COUNT, today), today);
 }
+
+/** Until this week's first import, the ended weeks may have workouts that are not stored yet. */
+export function isAwaitingImport(store: AppStore, today: LocalDate): boolean {
+  const {healthConnected, lastImportAt} = store.getSettings();
+  return healthConnected && (lastImportAt ?? 0) < getContainingWeek(store, today).startMs;
+}

@@ -131,7 +131,7 @@ const reassignCommand = defineWrite(
   async (model, app, {index, goalIndex}) => {
     const activity = await openActivity(model, app, index);
     if (!activity) return;
-    assignGoal(activity, selectGoalId(model, goalIndex));
+    Object.assign(activity, {goalId: selectGoalId(model, goalIndex), formerGoalId: null});
     return actions.reassignActivity(app, activity.id, activity.goalId);
   },
 );

@@ -122,7 +122,8 @@ export function listPossibleDuplicates(data: ModelData) {
   const workouts = data.activities.filter(({source, hidden}) => source === 'health' && !hidden);
   return manualActivities.flatMap(manual =>
     workouts
-      .filter(workout => workout.type === manual.type && !manual.distinctActivityIds.includes(workout.id))
+      .filter(workout => workout.type === manual.type || (manual.goalId && workout.goalId === manual.goalId))
+      .filter(workout => !manual.distinctActivityIds.includes(workout.id))
       .filter(workout => manual.startAt >= workout.startAt - 10 * MINUTE_MS)
       .filter(workout => manual.startAt <= getEndAt(workout) + 30 * MINUTE_MS)
       .map(workout => ({manual, workout})),
