@@ -31,10 +31,18 @@ export function existsInWeek(goal: Goal, week: Week): boolean {
   return goal.createdAt < week.endMs && (goal.deletedAt === null || goal.deletedAt >= week.endMs);
 }
 
-/** True when the goal existed, and was not paused, on all seven days of `week`. */
-export function isActiveAllWeek({goal, pauseIntervals}: GoalTimeline, week: Week): boolean {
-  const hasPausedDay = pauseIntervals.some(
+export function hasPausedDay({pauseIntervals}: GoalTimeline, week: Week): boolean {
+  return pauseIntervals.some(
     ({startDate, endDate}) => startDate < week.endDate && (endDate === null || endDate > week.startDate),
   );
-  return existsInWeek(goal, week) && getLocalDate(goal.createdAt) <= week.startDate && !hasPausedDay;
+}
+
+/** True when the goal existed, and was not paused, on all seven days of `week`. */
+export function isActiveAllWeek(timeline: GoalTimeline, week: Week): boolean {
+  const {goal} = timeline;
+  return (
+    existsInWeek(goal, week) &&
+    getLocalDate(goal.createdAt) <= week.startDate &&
+    !hasPausedDay(timeline, week)
+  );
 }

@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import {getGoalStatus} from './goalTimeline';
+import {getGoalStatus, hasPausedDay} from './goalTimeline';
 import type {LocalDate} from './localDate';
 import {calculateGoalScore, calculateSessionCredit, calculateWeekScore, roundHalfUp} from './score';
 import {containsDate} from './week';
@@ -15,6 +15,7 @@ export interface GoalShare {
   progress: GoalProgress;
   points: number;
   maxPoints: number;
+  hasPausedDay: boolean;
   /** The score after one more session of the minimum and of the ideal duration, while that can add points. */
   projectedScores: ProjectedScore[];
 }
@@ -38,6 +39,7 @@ export function listGoalShares({week, goalProgress}: WeekSummary, today: LocalDa
       progress,
       points: maxPoints * progress.goalScore,
       maxPoints,
+      hasPausedDay: hasPausedDay(progress, week),
       projectedScores: canAddPoints ? projectScores(eligibleGoals, progress) : [],
     };
   });

@@ -20,7 +20,8 @@ function getWeekState({goalProgress}: WeekSummary, plan: WeekPlan, today: LocalD
   if (goalProgress.every(({goal}) => goal.deletedAt !== null)) return 'noGoals';
   const activeGoals = goalProgress.filter(progress => getGoalStatus(progress, today) === 'active');
   if (activeGoals.length === 0) return 'allPaused';
-  if (plan.length === 0 && sumBy(activeGoals, countRemainingSessions) === 0) return 'allMet';
+  const eligibleGoals = goalProgress.filter(progress => progress.isEligible);
+  if (plan.length === 0 && sumBy(eligibleGoals, countRemainingSessions) === 0) return 'allMet';
 
   if (!plan.some(session => session.date === today)) {
     return activeGoals.some(({sessions}) => countCreditedSessions(sessions, today) > 0)

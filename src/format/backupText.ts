@@ -32,31 +32,31 @@ export function formatBackupProblem(problem: BackupProblem): string {
     case 'tooLarge':
       return `This file is larger than ${MAX_BACKUP_MEGABYTES} MB, the most that can be restored.`;
     case 'unreadable':
-      return "This file couldn't be read as text. It may be damaged, or saved in an encoding other than UTF-8.";
+      return 'This file couldn’t be read as text. It may be damaged, or saved in an encoding other than UTF-8.';
     case 'empty':
       return 'This file is empty. Try saving or downloading it again.';
     case 'notBackup':
-      return "This file isn't a Flexible Fitness backup. Choose a file made with “Back up” in Settings.";
+      return 'This file isn’t a Flexible Fitness backup. Choose a file made with “Back up” in Settings.';
     case 'invalidJson':
       return 'This backup is cut off or damaged. Try saving or downloading it again.';
     case 'newerVersion':
       return 'This backup was made by a newer version of Flexible Fitness. Update the app, then try again.';
     case 'invalidHeader':
-      return "This backup is damaged: its version, date or list of contents isn't valid.";
+      return 'This backup is damaged: its version, date or list of contents isn’t valid.';
     case 'invalidTable':
-      return `This backup is damaged: its ${TABLE_LABELS[problem.tableName].plural} are missing or can't be read.`;
+      return `This backup is damaged: its ${TABLE_LABELS[problem.tableName].plural} are missing or can’t be read.`;
     case 'invalidRow':
       return formatRowProblem(problem, 'has missing or extra values');
     case 'duplicateId':
       return formatRowProblem(problem, 'has the same ID as an earlier one');
     case 'missingGoal':
-      return formatRowProblem(problem, "belongs to a goal that isn't in the file");
+      return formatRowProblem(problem, 'belongs to a goal that isn’t in the file');
     case 'overlappingPause':
       return formatRowProblem(problem, 'overlaps another pause of the same goal');
     case 'invalidValue':
       return formatRowProblem(
         problem,
-        `has a value that isn't allowed (“${problem.column}” is ${formatValue(problem.value)})`,
+        `has a value that isn’t allowed (“${problem.column}” is ${formatValue(problem.value)})`,
       );
   }
 }

@@ -1,6 +1,7 @@
 import type {GoalTargets} from '../domain/goal';
 import type {LocalDate} from '../domain/localDate';
 import {findFirstActiveDate, type PauseDates} from '../domain/pauseInterval';
+import {containsDate, type Week} from '../domain/week';
 import type {GoalProgress} from '../domain/weekSummary';
 import type {DateFormats} from './dateFormats';
 import {formatCount} from './numberText';
@@ -33,4 +34,15 @@ export function formatPauseStatus(
   return resumeDate === null
     ? 'Paused until you resume'
     : `Resumes ${dateFormats.formatLongDate(resumeDate)}`;
+}
+
+/** Returns undefined unless a pause starts after `today` and within `week`. */
+export function formatUpcomingPause(
+  intervals: PauseDates[],
+  week: Week,
+  today: LocalDate,
+  dateFormats: DateFormats,
+): string | undefined {
+  const interval = intervals.find(({startDate}) => startDate > today && containsDate(week, startDate));
+  return interval && `Your break starts on ${dateFormats.formatLongDate(interval.startDate)}.`;
 }

@@ -1,4 +1,4 @@
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Resolves with false, without calling `runTask`, when the tap is the second of a double tap. */
 export type DoubleTapGuard = (runTask: () => Promise<boolean>) => Promise<boolean>;

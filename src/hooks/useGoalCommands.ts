@@ -55,9 +55,13 @@ export function useGoalCommands(): GoalCommands {
       setToast({message: LOAD_ERROR});
       return false;
     }
+    const effect =
+      activityCount === 0
+        ? 'It has no activities.'
+        : `${formatActivityCount(activityCount)} will become Unassigned.`;
     const isConfirmed = await dialogs.confirmAction({
       title: `Delete “${goal.name}”?`,
-      message: `${formatActivityCount(activityCount)} will become Unassigned. Earlier weeks keep their scores.`,
+      message: `${effect} Earlier weeks keep their scores.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

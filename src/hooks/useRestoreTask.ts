@@ -53,6 +53,9 @@ export function useStoreRestoreTask(): FileTask {
   return useRestoreTask({
     async describeEffect() {
       const summary = await readCurrentDataSummary(context);
+      if (summary?.goalCount === 0 && summary.activityCount === 0) {
+        return 'There are no goals or activities to replace.';
+      }
       const contents = summary ? `: ${formatDataSummary(summary, today, dateFormats)}` : '';
       return `It replaces everything in the app now${contents}.`;
     },

@@ -49,7 +49,7 @@ describe('"Back up"', () => {
 
     await pressButton('Back up');
 
-    expect(screen.getByRole('alert', {name: 'Couldn’t back up, try again'})).toBeOnTheScreen();
+    expect(screen.getByRole('alert', {name: 'Couldn’t finish the backup, try again'})).toBeOnTheScreen();
   });
 });
 

@@ -162,6 +162,31 @@ describe('a stored break', () => {
     expect(getButton(expectedScore)).toBeOnTheScreen();
   });
 
+  test('can be ended on Today for one of several goals', async () => {
+    const app = await renderApp({
+      ...INITIAL_STATE,
+      goals: [buildGoal(), buildStrengthGoal()],
+      pauseIntervals: [
+        ...pauseIntervals,
+        createPauseInterval('strength', {startDate: '2027-02-15', endDate: null}),
+      ],
+    });
+
+    await pressButton('Resume');
+    await app.answerDialog('Strength');
+
+    expect(getButton(/^Log 40 min/)).toHaveAccessibleName('Log 40 min Strength');
+  });
+
+  test('that starts later this week is named on the card', async () => {
+    await renderApp({
+      ...INITIAL_STATE,
+      pauseIntervals: [createPauseInterval('running', {startDate: '2027-02-24', endDate: null})],
+    });
+
+    expect(screen.getByText(/Your break starts on Wednesday, February 24/)).toBeOnTheScreen();
+  });
+
   test('ends by itself after "Resume next week"', async () => {
     const app = await renderApp({...INITIAL_STATE, now: '2027-02-26 12:00', pauseIntervals});
     await pressButton('Resume');
@@ -185,7 +210,7 @@ describe('the break offer', () => {
     ['2029-02-21 12:00', '2029-02-19'],
   ])('accepted at %s pauses the inactive weeks up to %s', async (now, endDate) => {
     const app = await renderApp({...INITIAL_STATE, now});
-    await screen.findByText('Welcome back');
+    await screen.findByText('A few quiet weeks');
 
     await pressButton('Mark as a break');
 

@@ -62,6 +62,14 @@ describe('the Goal Editor', () => {
     ]);
   });
 
+  test('keeps a typed name when a template is selected', async () => {
+    await renderNewGoalForm();
+
+    await pressButton(/^Brisk walks/);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cardio');
+  });
+
   test.each([
     [' Padel ', ['running', 'Padel']],
     ['Walking', ['running', 'walking']],

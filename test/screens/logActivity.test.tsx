@@ -69,6 +69,14 @@ describe('duration', () => {
 });
 
 describe('start', () => {
+  test('follows the clock until it is changed', async () => {
+    const app = await renderLogForm();
+
+    await app.setTime('2027-01-12 07:30');
+
+    expect(screen.getByLabelText('Started')).toHaveDisplayValue('2027-01-12 07:30');
+  });
+
   test('"Just finished" is now minus the duration, also after the duration changes', async () => {
     await renderLogForm();
 

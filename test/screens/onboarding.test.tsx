@@ -1,6 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {buildRawWorkout} from '../healthBuilders';
-import {getButton, openTab, pressButton, pressRadio} from '../interactions';
+import {
+  advanceTime,
+  DISTINCT_TAP_DELAY_MS,
+  getButton,
+  openTab,
+  pressButton,
+  pressRadio,
+} from '../interactions';
 import {renderApp} from '../renderApp';
 
 async function renderHealthStep() {
@@ -22,8 +29,17 @@ test('Skip does not request Health permission', async () => {
   expect(app.healthKit.getRequestedPermissions()).toBeNull();
 });
 
+test('a double tap on the last Next does not request Health permission', async () => {
+  const app = await renderHealthStep();
+
+  await pressButton('Connect Health');
+
+  expect(app.healthKit.getRequestedPermissions()).toBeNull();
+});
+
 test('Connect Health imports recent workouts', async () => {
   await renderHealthStep();
+  await advanceTime(DISTINCT_TAP_DELAY_MS);
 
   await pressButton('Connect Health');
   await pressButton('Get started');

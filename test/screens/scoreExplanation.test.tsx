@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {createPauseInterval} from '../../src/domain/pauseInterval';
 import {buildActivity, buildGoal, buildStrengthGoal} from '../builders';
 import {openTab, pressButton} from '../interactions';
 import {renderApp} from '../renderApp';
@@ -34,6 +35,17 @@ test("shows each goal's share", async () => {
 
   expect(screen.getByText('35 of 50 points')).toBeOnTheScreen();
   expect(screen.getByText('0 of 50 points')).toBeOnTheScreen();
+});
+
+test('says why a goal that was paused mid-week still counts', async () => {
+  await renderApp({
+    ...INITIAL_STATE,
+    pauseIntervals: [createPauseInterval('running', {startDate: '2027-01-07', endDate: null})],
+  });
+
+  await pressButton(/^Idem Score/);
+
+  expect(screen.getByText(/^Paused for part of this week/)).toBeOnTheScreen();
 });
 
 test("opens from an ended week's header in History, without a projection", async () => {

@@ -23,8 +23,8 @@ describe('findDuplicatePairs', () => {
     expect(findDuplicatePairs([pausedRun, buildActivity('2027-01-04 09:30')])).toHaveLength(1);
   });
 
-  test('ignores an entry of another type', () => {
-    expect(findDuplicatePairs([WATCH_RUN, {...MANUAL_RUN, type: 'strength'}])).toEqual([]);
+  test('ignores an entry of another type and goal', () => {
+    expect(findDuplicatePairs([WATCH_RUN, {...MANUAL_RUN, type: 'strength', goalId: null}])).toEqual([]);
   });
 
   test('matches an entry of another type by its label, ignoring case', () => {

@@ -12,7 +12,7 @@ import {formatCreditPreview} from '../../format/loggingText';
 import {useChooseGoal} from '../../hooks/useChooseGoal';
 import {useDraft} from '../../hooks/useDraft';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
-import {ACTIVITY_FIELD_ERRORS, type ActivityDraft, parseActivityDraft} from './activityDraft';
+import {type ActivityDraft, getFieldErrorMessages, parseActivityDraft} from './activityDraft';
 import {DurationCard} from './DurationCard';
 import {StartFields} from './StartFields';
 import {TypeFields} from './TypeFields';
@@ -30,7 +30,7 @@ export function ActivityForm({initialDraft, storedStartAt, notice, onSave}: Acti
   const chooseGoal = useChooseGoal();
   const now = useCurrentMinute();
   const {draft, isDirty, updateDraft} = useDraft(initialDraft);
-  const input = parseActivityDraft(draft);
+  const input = parseActivityDraft(draft, now);
   const assignment = useAssignmentPreview(input);
   const invalidFields = listInvalidActivityFields({...input, goalId: null}, now, storedStartAt);
   const hasCreditPreview = assignment !== undefined && !invalidFields.includes('durationMin');
@@ -43,7 +43,7 @@ export function ActivityForm({initialDraft, storedStartAt, notice, onSave}: Acti
   return (
     <FormSheet
       isDirty={isDirty}
-      errors={pick(ACTIVITY_FIELD_ERRORS, invalidFields)}
+      errors={pick(getFieldErrorMessages(input, now), invalidFields)}
       onSave={() => onSave(input)}
     >
       {errors => (

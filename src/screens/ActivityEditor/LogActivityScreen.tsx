@@ -28,7 +28,7 @@ export function LogActivityScreen({route}: LogActivityScreenProps): ReactNode {
   const loadInitialDraft = useCallback(async () => {
     const now = clock.getNow();
     const defaults = await readLogDefaults(store, getLocalDate(now));
-    const startAt = date ? combineDateAndTime(date, getLocalTime(now)) : now;
+    const startAt = date ? combineDateAndTime(date, getLocalTime(now)) : undefined;
     const kind = type ? {type, customLabel: null} : defaults;
     return createActivityDraft({...kind, durationMin: durationMin ?? defaults.durationMin, startAt});
   }, [store, clock, date, type, durationMin]);

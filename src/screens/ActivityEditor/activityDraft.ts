@@ -10,22 +10,30 @@ export interface ActivityDraft {
   type: ActivityType;
   customLabel: string;
   durationText: string;
-  /** With `edge: 'end'` the start follows the duration. */
-  time: {edge: 'start' | 'end'; epochMs: number};
+  /** With `edge: 'end'` the start follows the duration. Without `epochMs` it follows the clock. */
+  time: {edge: 'start' | 'end'; epochMs?: number};
   /** Undefined until the user chooses a goal. */
   goalId?: string | null;
   note: string;
 }
 
-export const ACTIVITY_FIELD_ERRORS = {
-  customLabel: LABEL_LENGTH_ERROR,
-  durationMin: formatRangeError(MAX_DURATION_MIN),
-  startAt: `Choose a start from the year 2000 up to ${MAX_FUTURE_START_MIN} minutes from now.`,
-  note: NOTE_LENGTH_ERROR,
-};
+export function getFieldErrorMessages(
+  input: NewActivityInput,
+  now: number,
+): Record<'customLabel' | 'durationMin' | 'startAt' | 'note', string> {
+  return {
+    customLabel: LABEL_LENGTH_ERROR,
+    durationMin: formatRangeError(MAX_DURATION_MIN),
+    startAt:
+      input.startAt > now
+        ? `The start can’t be more than ${MAX_FUTURE_START_MIN} minutes from now.`
+        : 'The start can’t be before the year 2000.',
+    note: NOTE_LENGTH_ERROR,
+  };
+}
 
 export function createActivityDraft(
-  values: Pick<Activity, 'type' | 'customLabel' | 'durationMin' | 'startAt'> & Partial<Activity>,
+  values: Pick<Activity, 'type' | 'customLabel' | 'durationMin'> & Partial<Activity>,
 ): ActivityDraft {
   return {
     type: values.type,
@@ -42,9 +50,9 @@ function parseKind({type, customLabel}: ActivityDraft): ActivityKind {
   return parseActivityKind(label ?? type);
 }
 
-export function parseActivityDraft(draft: ActivityDraft): NewActivityInput {
+export function parseActivityDraft(draft: ActivityDraft, now: number): NewActivityInput {
   const durationMin = parseWholeNumber(draft.durationText);
-  const {edge, epochMs} = draft.time;
+  const {edge, epochMs = now} = draft.time;
   const elapsedMin = edge === 'end' && durationMin <= MAX_DURATION_MIN ? durationMin : 0;
   return {
     ...parseKind(draft),

@@ -2,7 +2,13 @@ import type {ReactNode} from 'react';
 import {ListCard} from '../../components/Card';
 import {DateTimeRow, SwitchRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
-import {addDays, combineDateAndTime, DAYS_PER_WEEK, getLocalDate} from '../../domain/localDate';
+import {
+  addDays,
+  combineDateAndTime,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  type LocalDate,
+} from '../../domain/localDate';
 import {type PauseDates, pauseDatesSchema} from '../../domain/pauseInterval';
 import {useDateFormats} from '../../hooks/useDateFormats';
 
@@ -33,6 +39,11 @@ export function BreakDateFields({
       ? 'The break lasts until you resume.'
       : `Resumes by itself on ${formatLongDate(endDate)}.`;
 
+  function handleChangeStart(newStartDate: LocalDate): void {
+    const passesEnd = endDate !== null && newStartDate >= endDate;
+    onChange({startDate: newStartDate, endDate: passesEnd ? addDays(newStartDate, DAYS_PER_WEEK) : endDate});
+  }
+
   return (
     <Section
       title="Dates"
@@ -43,7 +54,7 @@ export function BreakDateFields({
           label="First day"
           mode="date"
           value={combineDateAndTime(startDate, PICKER_TIME)}
-          onChange={epochMs => onChange({startDate: getLocalDate(epochMs)})}
+          onChange={epochMs => handleChangeStart(getLocalDate(epochMs))}
         />
         <SwitchRow
           title="Set a last day"

@@ -36,7 +36,9 @@ export function GoalEditorScreen({route}: StaticScreenProps<{goalId?: string}>):
     >
       {errors => (
         <>
-          {!goalId && <GoalTemplates onSelect={template => updateDraft(createGoalDraft(template))} />}
+          {!goalId && (
+            <GoalTemplates name={draft.name} onSelect={template => updateDraft(createGoalDraft(template))} />
+          )}
           <ListCard>
             <TextField
               label="Name"

@@ -20,7 +20,14 @@ const GOAL_TEMPLATES: GoalInput[] = [
   },
 ];
 
-export function GoalTemplates({onSelect}: {onSelect: (template: GoalInput) => void}): ReactNode {
+interface GoalTemplatesProps {
+  /** The form's current name. A template keeps it when the user typed it. */
+  name: string;
+  onSelect: (goal: GoalInput) => void;
+}
+
+export function GoalTemplates({name, onSelect}: GoalTemplatesProps): ReactNode {
+  const isNameTyped = name !== '' && GOAL_TEMPLATES.every(template => template.name !== name);
   return (
     <Section title="Start from a template">
       <ScrollView
@@ -38,7 +45,7 @@ export function GoalTemplates({onSelect}: {onSelect: (template: GoalInput) => vo
               title={template.name}
               label={`${template.name}, ${formatTargets(template)}`}
               activityType={type}
-              onPress={() => onSelect(template)}
+              onPress={() => onSelect(isNameTyped ? {...template, name} : template)}
             />
           );
         })}

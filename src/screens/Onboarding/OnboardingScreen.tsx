@@ -12,6 +12,7 @@ import {useImportFeedback} from '../../hooks/useImportFeedback';
 import {useStoreRestoreTask} from '../../hooks/useRestoreTask';
 import {useWriteFeedback} from '../../hooks/useWriteFeedback';
 import {LAYOUT_STYLES, SPACING} from '../../theme/layout';
+import {ConnectHealthButton} from './ConnectHealthButton';
 import {OnboardingPage} from './OnboardingPage';
 import {ONBOARDING_STEPS, type OnboardingStep} from './onboardingSteps';
 
@@ -47,7 +48,7 @@ export function OnboardingScreen(): ReactNode {
     score: nextButton,
     health: (
       <>
-        <Button variant="filled" title="Connect Health" onPress={handleConnect} />
+        <ConnectHealthButton onPress={handleConnect} />
         <Button variant="plain" title="Skip" onPress={handleNext} />
       </>
     ),

@@ -20,7 +20,7 @@ function formatPoints(points: number): string {
 }
 
 export function GoalShareCard({
-  share: {progress, points, maxPoints, projectedScores},
+  share: {progress, points, maxPoints, hasPausedDay, projectedScores},
 }: {
   share: GoalShare;
 }): ReactNode {
@@ -62,6 +62,11 @@ export function GoalShareCard({
         <AppText variant="subhead" color="secondaryText">
           You met this goal. Sessions shorter than your ideal {targets.idealMinutes} min earn less than a full
           credit, so they add up to {creditText}.
+        </AppText>
+      )}
+      {hasPausedDay && (
+        <AppText variant="subhead" color="secondaryText">
+          Paused for part of this week. A goal is only left out when it is paused all week.
         </AppText>
       )}
       {projectedScores.map(({durationMin, weekScore}) => (

@@ -23,7 +23,7 @@ export function BackupSection(): ReactNode {
 
   const backupTask: FileTask = {
     progressLabel: 'Preparing the backup',
-    failureMessage: 'Couldn’t back up, try again',
+    failureMessage: 'Couldn’t finish the backup, try again',
     async run(onProgress) {
       const result = await backUpData(context, onProgress);
       if (result.status === 'unrestorable') {

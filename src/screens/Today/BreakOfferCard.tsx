@@ -18,7 +18,7 @@ export function BreakOfferCard({offer}: {offer: BreakOffer}): ReactNode {
   return (
     <Card>
       <AppText role="heading" variant="headline">
-        Welcome back
+        A few quiet weeks
       </AppText>
       <AppText variant="subhead" color="secondaryText">
         Were those {offer.weekCount} weeks ({formatDateRange(offer, today)}) a break? Marking them leaves them

@@ -25,6 +25,7 @@ interface RecommendationCardProps {
   recommendation: Recommendation;
   isPlannedToday: boolean;
   recoveryAdvice: string | undefined;
+  pauseNotice: string | undefined;
   onLog: (goal: Goal, durationMin: number) => void;
 }
 
@@ -33,11 +34,12 @@ export const RecommendationCard = memo(function RecommendationCard({
   recommendation,
   isPlannedToday,
   recoveryAdvice,
+  pauseNotice,
   onLog,
 }: RecommendationCardProps): ReactNode {
   const navigation = useNavigation();
   const {goal, targets} = progress;
-  const text = formatRecommendation(recommendation);
+  const text = [formatRecommendation(recommendation), pauseNotice].filter(Boolean).join('\n');
   const labelParts = [
     goal.name,
     formatSpokenSessionCount(progress),

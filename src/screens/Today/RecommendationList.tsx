@@ -4,7 +4,9 @@ import {getGoalStatus} from '../../domain/goalTimeline';
 import {buildRecommendation, isLowIntensityGoal} from '../../domain/recommendation';
 import type {WeekPlan} from '../../domain/weekPlan';
 import type {WeekSummary} from '../../domain/weekSummary';
+import {formatUpcomingPause} from '../../format/goalText';
 import {formatRecoveryAdvice} from '../../format/recommendationText';
+import {useDateFormats} from '../../hooks/useDateFormats';
 import {useToday} from '../../hooks/useToday';
 import {RecommendationCard} from './RecommendationCard';
 import {useQuickLog} from './useQuickLog';
@@ -18,6 +20,7 @@ interface RecommendationListProps {
 /** One card for each active goal, ordered by its next planned date. */
 export function RecommendationList({summary, plan, isRecoveryLow}: RecommendationListProps): ReactNode {
   const today = useToday();
+  const dateFormats = useDateFormats();
   const logSession = useQuickLog();
   const activeGoals = summary.goalProgress.filter(progress => getGoalStatus(progress, today) === 'active');
   const lowIntensityGoal = activeGoals.map(progress => progress.goal).find(isLowIntensityGoal);
@@ -40,6 +43,7 @@ export function RecommendationList({summary, plan, isRecoveryLow}: Recommendatio
         recoveryAdvice={
           isRecoveryLow && isSessionOpen ? formatRecoveryAdvice(alternativeGoal?.name) : undefined
         }
+        pauseNotice={formatUpcomingPause(progress.pauseIntervals, summary.week, today, dateFormats)}
         onLog={logSession}
       />
     );

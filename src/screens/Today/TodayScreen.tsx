@@ -16,6 +16,7 @@ import {useToday} from '../../hooks/useToday';
 import {getWeekPlanInput} from '../../store/queries/today';
 import {SPACING} from '../../theme/layout';
 import {AllPausedState} from './AllPausedState';
+import {DuplicateCard} from './DuplicateCard';
 import {EndedWeeksCard} from './EndedWeeksCard';
 import {RecommendationList} from './RecommendationList';
 import {RecoveryBanner} from './RecoveryBanner';
@@ -42,6 +43,7 @@ function WeekGuidance(): ReactNode {
       )}
       <WeekCard planInput={planInput} plan={plan} status={status} />
       {recovery && <RecoveryBanner recovery={recovery} />}
+      <DuplicateCard summary={summary} />
       <EndedWeeksCard />
       <RecommendationList summary={summary} plan={plan} isRecoveryLow={recovery?.isLow ?? false} />
     </>

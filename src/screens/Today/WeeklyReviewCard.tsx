@@ -62,7 +62,10 @@ export const WeeklyReviewCard = memo(function WeeklyReviewCard(): ReactNode {
   if (!review) return null;
 
   const title = `Last week’s score: ${review.weekScore}`;
-  const totals = `${formatCount(review.creditedSessionCount, 'session')}, ${formatTotalDuration(review.totalMinutes)} of movement`;
+  const totals =
+    review.totalMinutes === 0
+      ? 'A quiet week. This one starts fresh.'
+      : `${formatCount(review.creditedSessionCount, 'session')}, ${formatTotalDuration(review.totalMinutes)} of movement`;
   return (
     <Card>
       <View style={styles.header}>
