@@ -28,7 +28,7 @@ function buildArcPath(arcIndex: number, arcCount: number, fraction: number): str
   );
 }
 
-/** One equal arc for each eligible goal, filled to its `goalScore`. The parent supplies the accessibility label. */
+/** The eligible goals share the circle evenly. The parent supplies the accessibility label. */
 export function ScoreRing({summary}: {summary: WeekSummary}): ReactNode {
   const colors = useColors();
   const size = OUTER_RADIUS * (useIsLargeText() ? 2.8 : 2);

@@ -36,7 +36,7 @@ function distributeAroundLoggedSessions(
   return distributeAroundLoggedSessions(narrowedGoals, dayCount);
 }
 
-/** Assigns each goal's remaining sessions to the remaining days, by the priorities in docs/week-plan.md. */
+/** Selects a date for each session that is still open, by the priorities in docs/week-plan.md. */
 export function buildWeekPlan(input: WeekPlanInput): WeekPlan {
   const dates = listWeekDates(input.summary.week).filter(date => date >= input.today);
   const goals = input.summary.goalProgress

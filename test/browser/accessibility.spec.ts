@@ -1,6 +1,7 @@
 import {AxeBuilder} from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 import {test} from './fixtures';
+import {getButton} from './interactions';
 import {SCREEN_TRAVERSALS} from './screenTraversal';
 
 const AXE_OPTIONS = {
@@ -31,5 +32,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
         });
       });
     }
+
+    test('axe finds no violation on the database error screen', async ({page, context}) => {
+      await getButton(page, 'Next').waitFor();
+      // A second tab cannot open the database while the first one holds it.
+      const secondPage = await context.newPage();
+      await secondPage.goto('/');
+      await getButton(secondPage, 'Retry').waitFor();
+
+      expect(await listViolations(secondPage)).toEqual([]);
+    });
   });
 }

@@ -1,5 +1,13 @@
 import type {Page} from '@playwright/test';
-import {connectHealth, getButton, getField, loadDemoData, openTab, pressButton} from './interactions';
+import {
+  connectHealth,
+  createFirstGoal,
+  getButton,
+  getField,
+  loadDemoData,
+  openTab,
+  pressButton,
+} from './interactions';
 
 /** Called once the screen is visible. */
 type InspectScreen = (screenName: string) => Promise<void>;
@@ -82,8 +90,27 @@ async function visitPopulatedScreens(page: Page, inspectScreen: InspectScreen) {
   await visitForm(page, inspectScreen, 'Add note');
 }
 
+async function visitBreakScreens(page: Page, inspectScreen: InspectScreen) {
+  await createFirstGoal(page);
+  await page.clock.setFixedTime('2027-03-01T09:00:00-05:00');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await getButton(page, 'Mark as a break').waitFor();
+  await inspectScreen('Today with the break offer');
+
+  await pressButton(page, 'No thanks');
+  await getButton(page, /^Make it 2/).waitFor();
+  await inspectScreen('Today with a suggestion');
+
+  await openTab(page, 'Goals');
+  for (const name of ['Take a break', 'Save', 'Dismiss message']) await pressButton(page, name);
+  await openTab(page, 'Today');
+  await page.getByText('All goals are paused').waitFor();
+  await inspectScreen('Today with all goals paused');
+}
+
 /** Each starts from a fresh install. Together they open every route. */
 export const SCREEN_TRAVERSALS = [
   {name: 'empty screens', visitScreens: visitEmptyScreens},
   {name: 'populated screens', visitScreens: visitPopulatedScreens},
+  {name: 'break screens', visitScreens: visitBreakScreens},
 ];

@@ -26,7 +26,7 @@ export async function runRoutineImport(
   const {store, clock, healthSource, isCancelled} = context;
   const startedAt = clock.getNow();
   const {workouts, skippedCount} = await readRecentWorkouts(context);
-  // HealthKit reports a denied read as an empty result, so only a record proves access.
+  // A query without permission returns an empty result, so only a record proves access.
   const healthConnected =
     workouts.length + skippedCount > 0 ||
     (await healthSource.hasWorkoutBefore(startedAt)) ||
