@@ -33,7 +33,7 @@ export function isWithinStartDistance(first: Activity, second: Activity): boolea
 function hasSameKind(first: Activity, second: Activity): boolean {
   return (
     first.type === second.type ||
-    // One-tap logging has to guess the type when the goal has several.
+    // For a goal with several types, one-tap logging has to guess one.
     (first.goalId !== null && first.goalId === second.goalId) ||
     normalizeLabel(first.customLabel ?? first.type) === normalizeLabel(second.customLabel ?? second.type)
   );

@@ -13,7 +13,16 @@ const GOAL_TEMPLATES: GoalInput[] = [
   {name: 'Stretch and yoga', activityTypes: ['mobility'], minMinutes: 10, idealMinutes: 20, perWeek: 3},
   {
     name: 'Any cardio',
-    activityTypes: ['cycling', 'running', 'dance', 'hiit'],
+    activityTypes: [
+      'cycling',
+      'running',
+      'dance',
+      'hiit',
+      'Swimming',
+      'Rowing',
+      'Elliptical',
+      'Mixed Cardio',
+    ],
     minMinutes: 20,
     idealMinutes: 45,
     perWeek: 3,
