@@ -81,6 +81,15 @@ describe('"Take a break"', () => {
     expect(screen.getByRole('alert', {name: /^Running will stay paused/})).toBeOnTheScreen();
   });
 
+  test('moves the last day when the first day passes it', async () => {
+    await renderBreakForm();
+    await setSwitch('Set a last day', true);
+
+    await fillField('First day', '2027-04-05');
+
+    expect(screen.getByLabelText('Last day')).toHaveDisplayValue('2027-04-11');
+  });
+
   test('rejects a last day before the first day', async () => {
     await renderBreakForm();
 

@@ -183,6 +183,17 @@ describe('the week plan', () => {
     expect(screen.getByRole('heading', {name: expectedStatus})).toBeOnTheScreen();
   });
 
+  test('is not "Week complete" while a goal that was paused mid-week is unmet', async () => {
+    await renderApp({
+      ...tuesday,
+      now: '2027-01-09 12:00',
+      activities: buildRuns('04', '06', '08'),
+      pauseIntervals: [createPauseInterval('strength', {startDate: '2027-01-06', endDate: null})],
+    });
+
+    expect(screen.getByRole('heading', {name: 'Rest day'})).toBeOnTheScreen();
+  });
+
   test('adds nothing to today after the planned session is logged', async () => {
     await renderApp(tuesday);
 

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createPauseInterval} from '../../src/domain/pauseInterval';
 import {buildGoal, buildWeeklyRuns} from '../builders';
+import {buildRawWorkout} from '../healthBuilders';
 import {getButton, pressButton, queryButton} from '../interactions';
 import {renderApp} from '../renderApp';
 
@@ -44,6 +45,19 @@ describe('the review', () => {
     await pressButton('No thanks');
 
     expect(getButton('Dismiss weekly review')).toBeOnTheScreen();
+  });
+
+  test("waits for the week's first Health import", async () => {
+    const app = await renderReview([2, 1, 2, 2], {
+      settings: {healthImportEnabled: true, healthConnected: true},
+      healthRecords: {workouts: [buildRawWorkout('2027-01-30 07:00')]},
+      healthMode: 'timeout',
+    });
+    expect(queryButton(/^Last week’s score/)).toBeNull();
+
+    await app.emitEvent(app.healthKit.releaseCallbacks);
+
+    expect(getButton(/^Last week’s score: 100/)).toBeOnTheScreen();
   });
 
   test('does not appear after a week without a score', async () => {
